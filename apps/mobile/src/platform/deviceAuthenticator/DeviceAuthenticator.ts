@@ -1,0 +1,6 @@
+export type AuthenticationResult = 'succeeded' | 'canceled' | 'failed' | 'passcodeNotSet';
+
+/** Biometric authentication, with the device passcode as its fallback. */
+export interface DeviceAuthenticator {
+  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+}
