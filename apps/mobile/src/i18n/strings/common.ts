@@ -1,1 +1,22 @@
-export const common = {} as const;
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  delete: 'Delete',
+  discard: 'Discard',
+  discardMessage: 'What you changed here has not been saved.',
+  discardTitle: 'Discard changes?',
+  done: 'Done',
+  edit: 'Edit',
+  keepEditing: 'Keep editing',
+  loading: 'Loading',
+  more: 'More',
+  name: 'Name',
+  rename: 'Rename',
+  retry: 'Try again',
+  save: 'Save',
+  search: 'Search',
+  undo: 'Undo',
+  unknown: 'Unknown',
+} as const;

@@ -1,0 +1,15 @@
+export { AppThemeContext, appThemes, useAppTheme } from './AppTheme';
+export { createStylesHook } from './createStylesHook';
+export { fontAssets } from './fontAssets';
+export {
+  colorTemperatureGradient,
+  durationsMs,
+  fontFamilies,
+  opacity,
+  radius,
+  sizes,
+  spacing,
+  typography,
+  type Palette,
+  type Tone,
+} from './tokens';

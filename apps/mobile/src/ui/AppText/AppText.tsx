@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { useToneStyles, styles, variantStyles } from './AppText.styles';
+
+type TextVariant = keyof typeof variantStyles;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: keyof ReturnType<typeof useToneStyles>;
+  /** Overrides `tone`. */
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+  /** Gives every digit the same width, for a value that changes. */
+  isTabular?: boolean;
+}
+
+/** Large styles scale less than body text, as the system's own do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 2,
+};
+
+export function AppText({
+  variant = 'body',
+  tone = 'primary',
+  color,
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const toneStyles = useToneStyles();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[
+        variantStyles[variant],
+        toneStyles[tone],
+        color !== undefined && { color },
+        align !== undefined && styles[align],
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}

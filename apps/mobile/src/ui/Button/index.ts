@@ -1,0 +1,1 @@
+export { Button, type ButtonAction } from './Button';

@@ -1,0 +1,1 @@
+export { HouseMark } from './HouseMark';

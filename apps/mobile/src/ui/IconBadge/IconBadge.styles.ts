@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+import { radius } from '@/theme';
+
+export const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+});

@@ -1,0 +1,2 @@
+export { MetricCell } from './MetricCell';
+export { MetricRow } from './MetricRow';

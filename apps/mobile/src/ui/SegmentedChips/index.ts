@@ -1,0 +1,1 @@
+export { SegmentedChips } from './SegmentedChips';

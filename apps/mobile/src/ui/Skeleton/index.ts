@@ -1,0 +1,3 @@
+export { Skeleton } from './Skeleton';
+export { SkeletonRows } from './SkeletonRows';
+export { SkeletonTiles } from './SkeletonTiles';
