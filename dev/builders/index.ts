@@ -1,0 +1,3 @@
+export * from './buildAccessory';
+export * from './buildHome';
+export { defineService } from './defineService';
