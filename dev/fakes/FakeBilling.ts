@@ -16,8 +16,8 @@ const PLAN_DURATION_DAYS = { weekly: 7, annual: 365 };
 
 const SAMPLE_PLANS: Plan[] = [
   { id: 'lifetime', displayPrice: '£39.99', period: null },
-  { id: 'weekly', displayPrice: '£1.99', period: { unit: 'week', count: 1 } },
-  { id: 'annual', displayPrice: '£17.99', period: { unit: 'year', count: 1 } },
+  { id: 'weekly', displayPrice: '£0.99', period: { unit: 'week', count: 1 } },
+  { id: 'annual', displayPrice: '£14.99', period: { unit: 'year', count: 1 } },
 ];
 
 export type PurchaseOutcome = 'purchased' | 'canceled' | 'pending' | BillingErrorReason;
