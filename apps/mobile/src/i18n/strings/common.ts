@@ -7,6 +7,7 @@ export const common = {
   discard: 'Discard',
   discardMessage: 'What you changed here has not been saved.',
   discardTitle: 'Discard changes?',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   keepEditing: 'Keep editing',

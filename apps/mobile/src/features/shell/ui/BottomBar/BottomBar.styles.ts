@@ -1,0 +1,5 @@
+import { createStylesHook } from '@/theme';
+
+export const useBottomBarStyles = createStylesHook(({ colors }) => ({
+  bar: { backgroundColor: colors.surface, borderTopColor: colors.divider, borderTopWidth: 1, flexDirection: 'row' },
+}));

@@ -1,0 +1,1 @@
+export { TabItem } from './TabItem';

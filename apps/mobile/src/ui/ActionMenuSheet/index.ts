@@ -1,0 +1,1 @@
+export { ActionMenuSheet, type MenuAction } from './ActionMenuSheet';

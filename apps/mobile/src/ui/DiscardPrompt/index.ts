@@ -1,0 +1,1 @@
+export { useDiscardPrompt } from './useDiscardPrompt';

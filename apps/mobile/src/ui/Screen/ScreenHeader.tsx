@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useGoBack } from '@/hooks/useGoBack';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useAppTheme } from '@/theme';
+import { AppText } from '@/ui/AppText';
+import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
+import { Touchable } from '@/ui/Touchable';
+
+import { useScreenStyles } from './Screen.styles';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /**
+   * `root` has a large title. `pushed` has a centered title and a back button. `detail` is `root`
+   * in a split view and `pushed` otherwise. `modal` has a close button.
+   */
+  variant?: 'root' | 'detail' | 'pushed' | 'modal';
+  actions?: ReactNode;
+  /** Replaces the default action of the back or close button. */
+  onBack?: () => void;
+  /** Makes a large title a menu button. */
+  onTitlePress?: () => void;
+}
+
+/** A longer title takes the heading size, so that two lines hold a 40-character name. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
+function LargeTitle({ title, onTitlePress }: Pick<ScreenHeaderProps, 'title' | 'onTitlePress'>): ReactElement {
+  const styles = useScreenStyles();
+  const { colors } = useAppTheme();
+  const text = (
+    <AppText
+      role="heading"
+      variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      numberOfLines={3}
+      style={styles.largeTitleText}
+    >
+      {title}
+    </AppText>
+  );
+
+  return onTitlePress ? (
+    <Touchable aria-label={title} aria-expanded={false} onPress={() => onTitlePress()} style={styles.largeTitle}>
+      {text}
+      <Icon name="chevron-down" color={colors.textSecondary} />
+    </Touchable>
+  ) : (
+    <View style={styles.largeTitle}>{text}</View>
+  );
+}
+
+export function ScreenHeader({ title, variant = 'pushed', actions, onBack, onTitlePress }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useScreenStyles();
+  const goBack = useGoBack();
+  const { isWide } = useWindowLayout();
+
+  if (variant === 'root' || (variant === 'detail' && isWide)) {
+    return (
+      <View style={styles.header}>
+        <LargeTitle title={title} onTitlePress={onTitlePress} />
+        <View style={styles.actions}>{actions}</View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.header}>
+      <View style={[styles.side, styles.leading]}>
+        {variant !== 'modal' && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? goBack} />}
+      </View>
+      {title !== '' && (
+        <AppText role="heading" variant="label" align="center" numberOfLines={2} maxFontSizeMultiplier={1.6} style={styles.centeredTitle}>
+          {title}
+        </AppText>
+      )}
+      <View style={[styles.side, styles.actions]}>
+        {actions}
+        {variant === 'modal' && <IconButton icon="close" label={t('common.close')} onPress={onBack ?? goBack} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { ToastHost, useToast } from './ToastHost';
