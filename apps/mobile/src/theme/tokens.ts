@@ -152,7 +152,13 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 }
 
 export const radius = { control: 14, card: 16, sheet: 24, pill: 999 } as const;
 
-export const sizes = { touchTarget: 48, button: 52, badge: 40, sliderTrack: 32, tabBar: 56 } as const;
+export const sizes = {
+  touchTarget: 48,
+  button: 52,
+  badge: 40,
+  sliderTrack: 32,
+  tabBar: 56,
+} as const;
 
 export const opacity = { pressed: 0.65, disabled: 0.45 } as const;
 

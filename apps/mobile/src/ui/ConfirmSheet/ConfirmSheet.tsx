@@ -41,7 +41,11 @@ export function ConfirmSheet({
             isBusy={isBusy}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={sheetProps.onClose} />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={sheetProps.onClose}
+          />
         </>
       }
     />

@@ -6,7 +6,8 @@ import { spacing } from '@/theme';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useScreenContentStyle } from './useScreenContentStyle';
 
-interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'>, Omit<FlatListProps<Item>, 'children'> {
+interface ListScreenProps<Item>
+  extends Omit<ScreenFrameProps, 'children'>, Omit<FlatListProps<Item>, 'children'> {
   itemGap?: number;
 }
 

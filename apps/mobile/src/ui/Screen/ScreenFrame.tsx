@@ -21,7 +21,13 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenFrame({ toolbar, footer, isFullWidth, children, ...headerProps }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({
+  toolbar,
+  footer,
+  isFullWidth,
+  children,
+  ...headerProps
+}: ScreenFrameProps): ReactElement {
   const styles = useScreenStyles();
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowLayout();
@@ -39,7 +45,11 @@ export function ScreenFrame({ toolbar, footer, isFullWidth, children, ...headerP
       <View style={styles.body}>{children}</View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: tabBarHeight + bottomInset }} style={styles.footer}>
-          <View style={[columnStyle, styles.footerContent, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+          <View
+            style={[columnStyle, styles.footerContent, { paddingBottom: bottomInset + spacing.md }]}
+          >
+            {footer}
+          </View>
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -29,7 +29,10 @@ export interface ScreenHeaderProps {
 /** A longer title takes the heading size, so that two lines hold a 40-character name. */
 const MAX_LARGE_TITLE_LENGTH = 16;
 
-function LargeTitle({ title, onTitlePress }: Pick<ScreenHeaderProps, 'title' | 'onTitlePress'>): ReactElement {
+function LargeTitle({
+  title,
+  onTitlePress,
+}: Pick<ScreenHeaderProps, 'title' | 'onTitlePress'>): ReactElement {
   const styles = useScreenStyles();
   const { colors } = useAppTheme();
   const text = (
@@ -44,7 +47,12 @@ function LargeTitle({ title, onTitlePress }: Pick<ScreenHeaderProps, 'title' | '
   );
 
   return onTitlePress ? (
-    <Touchable aria-label={title} aria-expanded={false} onPress={() => onTitlePress()} style={styles.largeTitle}>
+    <Touchable
+      aria-label={title}
+      aria-expanded={false}
+      onPress={() => onTitlePress()}
+      style={styles.largeTitle}
+    >
       {text}
       <Icon name="chevron-down" color={colors.textSecondary} />
     </Touchable>
@@ -53,7 +61,13 @@ function LargeTitle({ title, onTitlePress }: Pick<ScreenHeaderProps, 'title' | '
   );
 }
 
-export function ScreenHeader({ title, variant = 'pushed', actions, onBack, onTitlePress }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  variant = 'pushed',
+  actions,
+  onBack,
+  onTitlePress,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useScreenStyles();
   const goBack = useGoBack();
@@ -71,16 +85,27 @@ export function ScreenHeader({ title, variant = 'pushed', actions, onBack, onTit
   return (
     <View style={styles.header}>
       <View style={[styles.side, styles.leading]}>
-        {variant !== 'modal' && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? goBack} />}
+        {variant !== 'modal' && (
+          <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? goBack} />
+        )}
       </View>
       {title !== '' && (
-        <AppText role="heading" variant="label" align="center" numberOfLines={2} maxFontSizeMultiplier={1.6} style={styles.centeredTitle}>
+        <AppText
+          role="heading"
+          variant="label"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.6}
+          style={styles.centeredTitle}
+        >
           {title}
         </AppText>
       )}
       <View style={[styles.side, styles.actions]}>
         {actions}
-        {variant === 'modal' && <IconButton icon="close" label={t('common.close')} onPress={onBack ?? goBack} />}
+        {variant === 'modal' && (
+          <IconButton icon="close" label={t('common.close')} onPress={onBack ?? goBack} />
+        )}
       </View>
     </View>
   );

@@ -33,5 +33,10 @@ export function useScreenContentStyle(isFullWidth = false): ViewStyle {
   const columnStyle = useScreenColumnStyle(isFullWidth);
   const bottomInset = useScreenBottomInset();
 
-  return { ...columnStyle, flexGrow: 1, paddingBottom: bottomInset + spacing.xl, paddingTop: spacing.xs };
+  return {
+    ...columnStyle,
+    flexGrow: 1,
+    paddingBottom: bottomInset + spacing.xl,
+    paddingTop: spacing.xs,
+  };
 }

@@ -1,5 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 const TopSheetIdContext = createContext<string | undefined>(undefined);
 const RegisterSheetContext = createContext<((sheetId: string) => () => void) | null>(null);
@@ -25,7 +33,10 @@ export function useIsTopSheet(isOpen: boolean): boolean {
   const sheetId = useId();
   const registerSheet = useContext(RegisterSheetContext);
 
-  useEffect(() => (isOpen ? registerSheet?.(sheetId) : undefined), [isOpen, registerSheet, sheetId]);
+  useEffect(
+    () => (isOpen ? registerSheet?.(sheetId) : undefined),
+    [isOpen, registerSheet, sheetId],
+  );
 
   return useContext(TopSheetIdContext) === sheetId && isOpen;
 }

@@ -1,7 +1,14 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +34,14 @@ const ANIMATION = { duration: durationsMs.slow, easing: Easing.out(Easing.cubic)
 /** Leaves horizontal drags to the sliders in the sheet. */
 const PAN_THRESHOLD: [number, number] = [-12, 12];
 
-export function SheetOverlay({ isOpen, onClose, title, subtitle, children, footer }: SheetProps): ReactElement {
+export function SheetOverlay({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  children,
+  footer,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useSheetStyles();
   const window = useWindowDimensions();
@@ -62,7 +76,12 @@ export function SheetOverlay({ isOpen, onClose, title, subtitle, children, foote
       style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
     >
       <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable role="button" aria-label={t('common.dismiss')} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}

@@ -16,7 +16,9 @@ export function SplitLayout({ list }: { list: ReactNode }): ReactElement {
 
   return (
     <View style={styles.row}>
-      {isWide && <View style={[styles.listPane, isExpanded && styles.expandedListPane]}>{list}</View>}
+      {isWide && (
+        <View style={[styles.listPane, isExpanded && styles.expandedListPane]}>{list}</View>
+      )}
       <View style={styles.detailPane}>
         <TabStack />
       </View>

@@ -18,8 +18,16 @@ export function StandaloneScreen({ children, footer }: StandaloneScreenProps): R
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.xl) }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.column, styles.content]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.xl) },
+      ]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.column, styles.content]}
+      >
         {children}
       </ScrollView>
       {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}

@@ -69,7 +69,12 @@ export function TextPromptForm({
         onSubmitEditing={() => void submitText()}
       />
       <View style={styles.actions}>
-        <Button label={t('common.cancel')} variant="secondary" onPress={onClose} style={styles.action} />
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          onPress={onClose}
+          style={styles.action}
+        />
         <Button
           label={submitLabel ?? t('common.save')}
           isBusy={isSubmitting}

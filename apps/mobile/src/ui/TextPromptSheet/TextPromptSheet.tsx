@@ -10,7 +10,12 @@ interface TextPromptSheetProps extends TextPromptFormProps {
   subtitle?: string;
 }
 
-export function TextPromptSheet({ isOpen, title, subtitle, ...formProps }: TextPromptSheetProps): ReactElement {
+export function TextPromptSheet({
+  isOpen,
+  title,
+  subtitle,
+  ...formProps
+}: TextPromptSheetProps): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={formProps.onClose} title={title} subtitle={subtitle}>
       <TextPromptForm {...formProps} />

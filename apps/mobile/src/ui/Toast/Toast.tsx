@@ -46,7 +46,9 @@ export function Toast({ message, tone = 'neutral', action, onDismiss }: ToastPro
         entering={FadeIn.duration(durationsMs.normal)}
         style={[styles.toast, { backgroundColor: inverseColors.surface }]}
       >
-        {tone !== 'neutral' && <Icon name={TONE_ICONS[tone]} size={20} color={inverseColors[tone].solid} />}
+        {tone !== 'neutral' && (
+          <Icon name={TONE_ICONS[tone]} size={20} color={inverseColors[tone].solid} />
+        )}
         <AppText role="status" color={inverseColors.textPrimary} style={styles.message}>
           {message}
         </AppText>

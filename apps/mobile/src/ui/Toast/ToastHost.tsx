@@ -10,7 +10,8 @@ const ShowToastContext = createContext<ShowToast | null>(null);
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<{ key: number; content: ToastContent } | null>(null);
   const [{ showToast, dismissToast }] = useState(() => ({
-    showToast: (content: ToastContent) => setToast((current) => ({ key: (current?.key ?? 0) + 1, content })),
+    showToast: (content: ToastContent) =>
+      setToast((current) => ({ key: (current?.key ?? 0) + 1, content })),
     dismissToast: () => setToast(null),
   }));
 

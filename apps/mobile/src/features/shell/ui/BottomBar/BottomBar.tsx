@@ -25,7 +25,13 @@ export function BottomBar({ selectedKey, onSelect }: TabNavigationProps): ReactE
   return (
     <View role="tablist" style={[styles.bar, safeAreaStyle]}>
       {BOTTOM_BAR_TABS.map((tab) => (
-        <TabItem key={tab.key} tab={tab} placement="bottomBar" isSelected={tab.key === highlightedKey} onPress={() => onSelect(tab)} />
+        <TabItem
+          key={tab.key}
+          tab={tab}
+          placement="bottomBar"
+          isSelected={tab.key === highlightedKey}
+          onPress={() => onSelect(tab)}
+        />
       ))}
     </View>
   );

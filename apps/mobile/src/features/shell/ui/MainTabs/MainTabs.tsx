@@ -13,7 +13,8 @@ import { Sidebar } from '../Sidebar';
 function TabNavigation({ state, navigation }: BottomTabBarProps): ReactElement {
   const { isWide } = useWindowLayout();
   const focusedRoute = state.routes[state.index];
-  const selectedKey = TABS.find((tab) => getTabRouteName(tab) === focusedRoute?.name)?.key ?? 'dashboard';
+  const selectedKey =
+    TABS.find((tab) => getTabRouteName(tab) === focusedRoute?.name)?.key ?? 'dashboard';
 
   function selectTab(tab: TabDefinition): void {
     const route = state.routes.find(({ name }) => name === getTabRouteName(tab));

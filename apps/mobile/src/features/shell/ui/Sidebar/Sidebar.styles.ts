@@ -1,7 +1,12 @@
 import { createStylesHook, sizes, spacing } from '@/theme';
 
 export const useSidebarStyles = createStylesHook(({ colors }) => ({
-  sidebar: { backgroundColor: colors.surface, borderRightColor: colors.divider, borderRightWidth: 1, gap: spacing.md },
+  sidebar: {
+    backgroundColor: colors.surface,
+    borderRightColor: colors.divider,
+    borderRightWidth: 1,
+    gap: spacing.md,
+  },
   expanded: { paddingHorizontal: spacing.md, width: 220 },
   rail: { paddingHorizontal: spacing.xs + spacing.xxs, width: 84 },
   header: { alignItems: 'center', justifyContent: 'center', minHeight: sizes.touchTarget },

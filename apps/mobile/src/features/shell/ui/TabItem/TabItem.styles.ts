@@ -2,7 +2,12 @@ import { createStylesHook, fontFamilies, radius, sizes, spacing } from '@/theme'
 
 export const useTabItemStyles = createStylesHook(({ colors }) => ({
   bottomBar: { alignItems: 'center', flex: 1, justifyContent: 'center' },
-  rail: { alignItems: 'center', borderRadius: radius.control, gap: spacing.xxs, paddingVertical: spacing.sm },
+  rail: {
+    alignItems: 'center',
+    borderRadius: radius.control,
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
   sidebar: {
     alignItems: 'center',
     borderRadius: radius.control,

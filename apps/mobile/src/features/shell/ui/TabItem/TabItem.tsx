@@ -35,13 +35,20 @@ export function TabItem({ tab, placement, isSelected, onPress }: TabItemProps): 
       onPress={onPress}
       style={[styles[placement], isSelected && placement !== 'bottomBar' && styles.selected]}
     >
-      <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={isSidebar ? 22 : 26} color={color} />
+      <Icon
+        name={isSelected ? tab.selectedIcon : tab.icon}
+        size={isSidebar ? 22 : 26}
+        color={color}
+      />
       <AppText
         variant={isSidebar ? 'label' : 'footnote'}
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={isSidebar ? 1.5 : 1}
-        style={[!isSidebar && styles.compactLabel, isSelected ? styles.selectedLabel : styles.unselectedLabel]}
+        style={[
+          !isSidebar && styles.compactLabel,
+          isSelected ? styles.selectedLabel : styles.unselectedLabel,
+        ]}
       >
         {label}
       </AppText>

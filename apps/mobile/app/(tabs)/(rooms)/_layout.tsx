@@ -1,0 +1,3 @@
+export { TabStack as default } from '@/ui/TabStack';
+
+export const unstable_settings = { anchor: 'rooms/index' };

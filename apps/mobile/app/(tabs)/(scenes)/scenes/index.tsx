@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScrollScreen } from '@/ui/Screen';
+
+export default function ScenesIndexRoute(): ReactElement {
+  const { t } = useTranslation();
+
+  return <ScrollScreen variant="root" title={t('shell.tabs.scenes')} />;
+}

@@ -1,0 +1,1 @@
+export { HomeAccessGate } from './ui/HomeAccessGate';

@@ -1,0 +1,1 @@
+export { HomeUnavailableScreen } from './HomeUnavailableScreen';
