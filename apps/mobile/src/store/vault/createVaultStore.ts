@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
-import { shallow } from 'zustand/shallow';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { refreshReference } from '@/domain/reference/references';
 import { findMissingCodes } from '@/domain/setupCode/findMissingCodes';
