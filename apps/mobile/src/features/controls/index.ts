@@ -1,0 +1,21 @@
+export { getControlIcon, getControlTone } from './lib/controlPresentations';
+export {
+  getSystemTemperatureUnit,
+  useFormatContext,
+  useTemperatureUnit,
+  type FormatContext,
+} from './lib/formatContext';
+export { formatControlKind, formatControlName, formatControlState } from './lib/formatControl';
+export { formatEditError, formatOutcome } from './lib/formatErrors';
+export { formatKelvin, formatPercent, formatTemperature } from './lib/formatQuantities';
+export { getRoomIcon } from './lib/nameIcons';
+export {
+  formatSensorLabel,
+  formatSensorName,
+  formatSensorValue,
+  SENSOR_PRESENTATIONS,
+} from './lib/sensorPresentations';
+export { AccessoryRow } from './ui/AccessoryRow';
+export { ControlPrompts } from './ui/ControlPrompts';
+export { ControlTile } from './ui/ControlTile';
+export { OutcomeList } from './ui/OutcomeList';

@@ -1,0 +1,1 @@
+export { ControlPrompts } from './ControlPrompts';

@@ -1,0 +1,1 @@
+export { ControlTile } from './ControlTile';
