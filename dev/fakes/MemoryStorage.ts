@@ -10,6 +10,11 @@ export class MemoryStorage {
   private remainingWriteCount = Infinity;
   private isFailingKey: (key: string) => boolean = () => false;
 
+  /** Stores `entries` without logging a write. */
+  loadItems(entries: Iterable<[string, string]>): void {
+    for (const [key, value] of entries) this.items.set(key, value);
+  }
+
   /** Lets `successCount` more write or delete calls succeed, and rejects all later ones. */
   failWritesAfter(successCount: number): void {
     this.remainingWriteCount = successCount;

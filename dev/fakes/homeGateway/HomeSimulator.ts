@@ -11,7 +11,7 @@ import {
   type GatewayMethod,
 } from './FaultInjector';
 import { HomeDatabase, type CharacteristicLocation } from './HomeDatabase';
-import { planPhysicalEffects, type EffectStep } from './physicalEffects';
+import { findTravelTarget, planPhysicalEffects, type EffectStep } from './physicalEffects';
 import { replaceIds } from './replaceIds';
 import { coerceValue } from './valueRules';
 
@@ -135,6 +135,17 @@ export class HomeSimulator {
   /** Drops every notification registration, as the end of the app's process does. */
   disableNotifications(): void {
     this.notifyingIds.clear();
+  }
+
+  /** Continues the travel of blinds and doors that were moving when the homes were saved. */
+  resumeTravel(): void {
+    for (const accessory of this.database.homes.flatMap((home) => home.accessories)) {
+      for (const service of accessory.services) {
+        const characteristic = findTravelTarget(service);
+        if (characteristic)
+          this.applyWrite({ accessory, service, characteristic }, characteristic.value);
+      }
+    }
   }
 
   /** Cancels the timers of all travel in progress. */

@@ -8,7 +8,7 @@ import {
   ThermostatMode,
 } from '@/domain/hap/enumValues';
 import { ServiceType } from '@/domain/hap/serviceTypes';
-import type { Service, TargetValue } from '@/domain/home/types';
+import type { Characteristic, Service, TargetValue } from '@/domain/home/types';
 
 /** Values, by characteristic type, that a service reports `delayMs` after the previous step. */
 export interface EffectStep {
@@ -131,6 +131,19 @@ function planOperatingState(service: Service): EffectStep[] {
     default:
       return [];
   }
+}
+
+/** The target characteristic of `service` while it reports that it is moving. */
+export function findTravelTarget(service: Service): Characteristic | undefined {
+  const positionState = getNumber(service, Type.positionState) ?? PositionState.stopped;
+  const doorState = getNumber(service, Type.currentDoorState);
+  const isMoving =
+    positionState !== PositionState.stopped ||
+    doorState === DoorState.opening ||
+    doorState === DoorState.closing;
+  return service.characteristics.find(
+    ({ type }) => isMoving && (type === Type.targetPosition || type === Type.targetDoorState),
+  );
 }
 
 /** Plans what `service` reports after its characteristic `writtenType` was set. */

@@ -1,0 +1,1 @@
+export { DevRoot } from './DevRoot';

@@ -1,0 +1,1 @@
+export { FakeTimePicker } from './FakeTimePicker';
