@@ -7,6 +7,11 @@ export interface ValueSource {
   isMoving(serviceId: string): boolean;
 }
 
+/** The values of a real home, whose accessories can stop answering. */
+export interface HomeValueSource extends ValueSource {
+  isResponding(accessoryId: string): boolean;
+}
+
 /** A boolean reads as 0 or 1. Null when the characteristic is absent or its value is unknown. */
 export function readNumber(
   values: ValueSource,

@@ -16,6 +16,7 @@ import { sensors } from './sensors';
 import { settings } from './settings';
 import { setup } from './setup';
 import { shell } from './shell';
+import { undo } from './undo';
 import { vault } from './vault';
 
 /** British English, one file per feature. */
@@ -38,5 +39,6 @@ export const strings = {
   settings,
   setup,
   shell,
+  undo,
   vault,
 } as const;

@@ -4,7 +4,7 @@ import type { Control } from '@/domain/control/types';
 import { locateCharacteristic, type HomeIndex } from '@/domain/home/HomeIndex';
 import type { CharacteristicValue, TargetValue } from '@/domain/home/types';
 import { isValueMatch } from '@/domain/value/isValueMatch';
-import type { ValueSource } from '@/domain/value/ValueSource';
+import type { HomeValueSource } from '@/domain/value/ValueSource';
 import type { StoreDependencies } from '@/platform/AppDependencies';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { createTimerMap } from '@/store/async/createTimerMap';
@@ -17,10 +17,9 @@ import { createTravelTracker } from './createTravelTracker';
 const SETTLING_PERIOD_MS = 2_500;
 
 /** `getValue` returns the pending value if there is one, and otherwise the confirmed value. */
-export interface LiveValues extends ValueSource {
+export interface LiveValues extends HomeValueSource {
   getConfirmedValue(characteristicId: string): CharacteristicValue;
   isPending(characteristicId: string): boolean;
-  isResponding(accessoryId: string): boolean;
 }
 
 /** A value that came from the accessory itself, never from a cache. It can repeat the last one. */
@@ -128,7 +127,8 @@ export function createValueStore(
         confirmedValues.set(id, value);
     }
     for (const { id, reachable } of index.accessoriesById.values()) {
-      if (previousIndex.accessoriesById.has(id)) continue;
+      // The flag is the only evidence about an accessory that has no value to read.
+      if (previousIndex.accessoriesById.has(id) && index.controlsByAccessoryId.has(id)) continue;
       if (reachable) unresponsiveAccessoryIds.delete(id);
       else unresponsiveAccessoryIds.add(id);
     }

@@ -1,0 +1,2 @@
+export { useAccessoryPairing } from './lib/useAccessoryPairing';
+export { AddToHomeButton } from './ui/AddToHomeButton';

@@ -1,0 +1,1 @@
+export { AddToHomeButton } from './AddToHomeButton';
