@@ -1,0 +1,1 @@
+export { FreeAccessoryScreen as default } from '@/features/billing';

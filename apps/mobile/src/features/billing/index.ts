@@ -1,0 +1,3 @@
+export { FreeAccessoryScreen } from './ui/FreeAccessoryScreen';
+export { PaywallScreen } from './ui/PaywallScreen';
+export { PlanSettings } from './ui/PlanSettings';

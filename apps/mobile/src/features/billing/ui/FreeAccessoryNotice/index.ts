@@ -1,0 +1,1 @@
+export { FreeAccessoryNotice } from './FreeAccessoryNotice';

@@ -1,0 +1,1 @@
+export { FreeAccessoryScreen } from './FreeAccessoryScreen';

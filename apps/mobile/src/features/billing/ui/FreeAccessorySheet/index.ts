@@ -1,0 +1,1 @@
+export { FreeAccessorySheet, type FreeAccessoryRequest } from './FreeAccessorySheet';

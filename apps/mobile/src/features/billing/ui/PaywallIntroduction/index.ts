@@ -1,0 +1,1 @@
+export { PaywallIntroduction } from './PaywallIntroduction';

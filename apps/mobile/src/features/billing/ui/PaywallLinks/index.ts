@@ -1,0 +1,1 @@
+export { PaywallLinks } from './PaywallLinks';

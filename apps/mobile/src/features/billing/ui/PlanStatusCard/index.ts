@@ -1,0 +1,1 @@
+export { PlanStatusCard } from './PlanStatusCard';

@@ -1,0 +1,2 @@
+export { LegalScreen } from './ui/LegalScreen';
+export { SettingsOverview } from './ui/SettingsOverview';

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PlanSettings } from '@/features/billing';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { ScrollScreen } from '@/ui/Screen';
+
+import { AboutSection } from '../AboutSection';
+import { TemperatureSetting } from '../TemperatureSetting';
+import { styles } from './SettingsOverview.styles';
+
+export function SettingsOverview(): ReactElement {
+  const { t } = useTranslation();
+  const { isWide, isLargeText } = useWindowLayout();
+  const hasTwoColumns = isWide && !isLargeText;
+  const columnStyle = [styles.stack, hasTwoColumns && styles.column];
+
+  return (
+    <ScrollScreen variant="detail" title={t('settings.title')} isFullWidth={hasTwoColumns}>
+      <View style={hasTwoColumns ? styles.columns : styles.stack}>
+        <View style={columnStyle}>
+          <PlanSettings />
+          <TemperatureSetting />
+        </View>
+        <View style={columnStyle}>
+          <AboutSection />
+        </View>
+      </View>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { TemperatureSetting } from './TemperatureSetting';
