@@ -1,14 +1,20 @@
 import type { StoreDependencies } from '@/platform/AppDependencies';
-import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { CoreStores } from '@/store/createCoreStores';
 
-export interface SceneStore {
-  start: () => Unsubscribe;
-}
+import { createReportPresenter, type ReportPresenter } from './createReportPresenter';
+import { createSceneEditor, type SceneEditor } from './createSceneEditor';
+import { createSceneMetaStore, type SceneMetaStore } from './createSceneMetaStore';
+import { createSceneRunner, type SceneRunner } from './createSceneRunner';
 
-export function createSceneStore(
-  _dependencies: StoreDependencies,
-  _stores: CoreStores,
-): SceneStore {
-  return { start: () => () => undefined };
+export interface SceneStore extends SceneMetaStore, SceneEditor, SceneRunner, ReportPresenter {}
+
+export function createSceneStore(dependencies: StoreDependencies, stores: CoreStores): SceneStore {
+  const meta = createSceneMetaStore(stores);
+  const runner = createSceneRunner(dependencies, stores);
+  return {
+    ...meta,
+    ...createSceneEditor(dependencies, stores, meta),
+    ...runner,
+    ...createReportPresenter(runner),
+  };
 }

@@ -1,0 +1,91 @@
+import type { Control } from '@/domain/control/types';
+import { LockState } from '@/domain/hap/enumValues';
+import { locateCharacteristic, type HomeIndex } from '@/domain/home/HomeIndex';
+import type { Characteristic, SceneAction, TargetValue } from '@/domain/home/types';
+import { isValueMatch } from '@/domain/value/isValueMatch';
+import { isReadable } from '@/domain/value/permissions';
+import { readBoolean, readNumber, type ValueSource } from '@/domain/value/ValueSource';
+
+/** A scene action, resolved against the home. */
+export interface SceneTarget {
+  accessoryId: string;
+  control: Control | null;
+  characteristic: Characteristic;
+  value: TargetValue;
+}
+
+export type MechanicalFault = 'jammed' | 'obstructed';
+
+function isPowerTarget({ control, characteristic }: SceneTarget): boolean {
+  return control?.characteristics.power?.id === characteristic.id;
+}
+
+/** Whether the target sends a motor or a bolt to a state that it reaches later. */
+export function isTravelTarget({ control, characteristic }: SceneTarget): boolean {
+  return control?.characteristics.target?.id === characteristic.id;
+}
+
+/**
+ * The targets that decide whether a scene has taken effect. Other apps store a brightness or a
+ * speed beside "off", which an accessory that is off does not report back, so those are omitted.
+ */
+export function resolveSceneTargets(index: HomeIndex, actions: SceneAction[]): SceneTarget[] {
+  const targets = actions.flatMap(({ characteristicId, targetValue: value }): SceneTarget[] => {
+    const location = locateCharacteristic(index, characteristicId);
+    if (!location) return [];
+    const { accessoryId, characteristic, service } = location;
+    const control = index.controlsByServiceId.get(service.id) ?? null;
+    return [{ accessoryId, control, characteristic, value }];
+  });
+  const switchedOffControls = new Set(
+    targets
+      .filter((target) => isPowerTarget(target) && !target.value)
+      .map(({ control }) => control),
+  );
+  return targets.filter(
+    (target) => isPowerTarget(target) || !switchedOffControls.has(target.control),
+  );
+}
+
+export function isTargetAccepted(target: SceneTarget, values: ValueSource): boolean {
+  return isValueMatch(
+    target.characteristic,
+    values.getValue(target.characteristic.id),
+    target.value,
+  );
+}
+
+/** Unlike `isTargetAccepted`, this compares the physical state of a motor or a bolt. */
+export function isTargetHeld(target: SceneTarget, values: ValueSource): boolean {
+  const current = isTravelTarget(target) ? target.control?.characteristics.current : undefined;
+  const { id } = current ?? target.characteristic;
+  return isValueMatch(target.characteristic, values.getValue(id), target.value);
+}
+
+export function getMechanicalFault(
+  target: SceneTarget,
+  values: ValueSource,
+): MechanicalFault | null {
+  if (!target.control || !isTravelTarget(target)) return null;
+  const { kind, characteristics } = target.control;
+  if (kind === 'lock' && readNumber(values, characteristics.current) === LockState.jammed) {
+    return 'jammed';
+  }
+  return readBoolean(values, characteristics.obstruction) ? 'obstructed' : null;
+}
+
+/** The last known value of an accessory that is not responding does not count. */
+export function isSceneActive(
+  targets: SceneTarget[],
+  values: ValueSource & { isResponding(accessoryId: string): boolean },
+): boolean {
+  const isVerifiable = (target: SceneTarget): boolean => isReadable(target.characteristic);
+  return (
+    targets.some(isVerifiable) &&
+    targets.every(
+      (target) =>
+        !isVerifiable(target) ||
+        (isTargetHeld(target, values) && values.isResponding(target.accessoryId)),
+    )
+  );
+}

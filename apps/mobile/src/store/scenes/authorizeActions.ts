@@ -1,0 +1,45 @@
+import { getAccessoryIds } from '@/domain/home/HomeIndex';
+import type { ActionSet } from '@/domain/scene/sceneActions';
+import { convertActionsToWrites } from '@/domain/write/outcomes';
+import type {
+  ConfirmationSubject,
+  WriteAuthorization,
+} from '@/store/control/createWriteAuthorizer';
+import type { CoreStores } from '@/store/createCoreStores';
+import type { EditResult } from '@/store/home/createHomeEditStore';
+
+/** `blocked` (the paywall is showing) and `declined` need no error message. */
+export type AuthorizedEditResult<Value = void> =
+  EditResult<Value> | { isSaved: false; reason: 'blocked' | 'declined' };
+
+/** An action that the app cannot inspect could touch any accessory, so it needs the Pro tier. */
+export async function authorizeActions(
+  { control, entitlement }: CoreStores,
+  { actions, unsupportedActionCount }: ActionSet,
+  subject: ConfirmationSubject,
+): Promise<WriteAuthorization> {
+  if (unsupportedActionCount > 0 && entitlement.record.getValue().tier !== 'pro') {
+    control.answerPrompt(false);
+    control.state.setState({ prompt: { type: 'paywall' } });
+    return { status: 'blocked' };
+  }
+  return control.authorizeWrites(convertActionsToWrites(actions), subject);
+}
+
+/** Calls `applyEdit` only if an automation is allowed to perform `actionSet`. */
+export async function applyAutomationEdit<Value>(
+  stores: CoreStores,
+  actionSet: ActionSet,
+  applyEdit: () => Promise<EditResult<Value>>,
+): Promise<AuthorizedEditResult<Value>> {
+  const authorization = await authorizeActions(stores, actionSet, { type: 'automation' });
+  if (authorization.status !== 'granted') return { isSaved: false, reason: authorization.status };
+  const result = await applyEdit();
+  const accessoryIds = result.isSaved
+    ? getAccessoryIds(stores.home.getIndex(), actionSet.actions)
+    : [];
+  authorization.reportOutcomes(
+    accessoryIds.map((accessoryId) => ({ accessoryId, status: 'succeeded' })),
+  );
+  return result;
+}
