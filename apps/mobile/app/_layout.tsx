@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
+import { ControlPrompts } from '@/features/controls';
 import { HomeAccessGate } from '@/features/onboarding';
 import { CrashScreen, RootStack } from '@/features/shell';
 import { AppearanceProvider } from '@/providers/AppearanceProvider';
@@ -27,6 +28,7 @@ export default function AppRootLayout(): ReactElement {
         <OverlayProvider>
           <HomeAccessGate>
             <RootStack />
+            <ControlPrompts />
           </HomeAccessGate>
         </OverlayProvider>
       </AppearanceProvider>

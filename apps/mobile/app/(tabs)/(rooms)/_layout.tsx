@@ -1,3 +1,3 @@
-export { TabStack as default } from '@/ui/TabStack';
+export { RoomsSplitView as default } from '@/features/rooms';
 
 export const unstable_settings = { anchor: 'rooms/index' };

@@ -1,1 +1,47 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  homePicker: {
+    title: 'Your homes',
+  },
+  summary: {
+    doorsLocked_one: 'door locked',
+    doorsLocked_other: 'doors locked',
+    doorsUnlocked_one: '{{count}} door unlocked',
+    doorsUnlocked_other: '{{count}} doors unlocked',
+    locksJammed_one: '{{count}} lock jammed',
+    locksJammed_other: '{{count}} locks jammed',
+    garageOpen_one: 'garage open',
+    garageOpen_other: '{{count}} garage doors open',
+    attention_one: '{{count}} thing needs attention',
+    attention_other: '{{count}} things need attention',
+    noAttention: 'Nothing needs attention',
+    review: 'Review',
+  },
+  readings: {
+    temperature: 'Inside',
+    humidity: 'Humidity',
+    airQuality: 'Air quality',
+  },
+  alarms: {
+    smoke: 'Smoke detected',
+    carbonMonoxide: 'Carbon monoxide detected',
+    leak: 'Water leak detected',
+    security: 'Security alarm triggered',
+  },
+  favorites: {
+    title: 'Favourites',
+    edit: 'Edit favourites',
+    editHint: 'Drag a handle to reorder, or tap a favourite for more options.',
+    emptyTitle: 'Pin accessories from Rooms',
+    emptyMessage: 'The ones you use most will wait here, one tap away.',
+    emptyHomeMessage: 'This home has no accessories yet. Add one in Rooms, then pin it here.',
+    emptyAction: 'Go to Rooms',
+    reorder: 'Reorder {{name}}',
+    position: 'Position {{position}} of {{total}}',
+    moved: '{{name}} moved to position {{position}} of {{total}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moveToTop: 'Move to top',
+    unpin: 'Unpin {{name}}',
+    unpinned: '{{name}} unpinned',
+  },
+} as const;

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { ScrollScreen } from '@/ui/Screen';
-
-export default function RoomsIndexRoute(): ReactElement {
-  const { t } = useTranslation();
-
-  return <ScrollScreen variant="root" title={t('shell.tabs.rooms')} />;
-}
+export { RoomsIndexScreen as default } from '@/features/rooms';

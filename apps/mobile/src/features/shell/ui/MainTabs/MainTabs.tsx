@@ -7,6 +7,7 @@ import { sizes } from '@/theme';
 import { TabBarHeightContext } from '@/ui/Screen';
 
 import { getTabRouteName, TABS, type TabDefinition } from '../../lib/tabs';
+import { useResetTabsOnHomeChange } from '../../lib/useResetTabsOnHomeChange';
 import { BottomBar } from '../BottomBar';
 import { Sidebar } from '../Sidebar';
 
@@ -15,6 +16,8 @@ function TabNavigation({ state, navigation }: BottomTabBarProps): ReactElement {
   const focusedRoute = state.routes[state.index];
   const selectedKey =
     TABS.find((tab) => getTabRouteName(tab) === focusedRoute?.name)?.key ?? 'dashboard';
+
+  useResetTabsOnHomeChange(navigation, state);
 
   function selectTab(tab: TabDefinition): void {
     const route = state.routes.find(({ name }) => name === getTabRouteName(tab));

@@ -9,6 +9,7 @@ export const useSidebarStyles = createStylesHook(({ colors }) => ({
   },
   expanded: { paddingHorizontal: spacing.md, width: 220 },
   rail: { paddingHorizontal: spacing.xs + spacing.xxs, width: 84 },
-  header: { alignItems: 'center', justifyContent: 'center', minHeight: sizes.touchTarget },
+  header: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: 14 },
+  mark: { alignItems: 'center' },
   items: { gap: spacing.xs },
 }));

@@ -1,0 +1,1 @@
+export { FavoritesEditor } from './FavoritesEditor';

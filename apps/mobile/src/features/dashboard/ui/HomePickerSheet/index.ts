@@ -1,0 +1,1 @@
+export { HomePickerSheet } from './HomePickerSheet';

@@ -1,0 +1,42 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLights } from '@/domain/control/lightWrites';
+import type { Home } from '@/domain/home/types';
+import { summarizeDoors } from '@/domain/summary/doors';
+import { getLitLights } from '@/domain/summary/lights';
+import { useHomeIndex, useLiveValues } from '@/store/hooks';
+import { AppText } from '@/ui/AppText';
+import { Touchable } from '@/ui/Touchable';
+
+import { formatHomeSummary } from '../../lib/formatHomeSummary';
+import { styles } from './SummaryCard.styles';
+
+/** A component of its own, so that a toggle renders only this text. */
+function SummarySentence({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation();
+  const controls = useHomeIndex().controlsByHomeId.get(home.id) ?? [];
+  const lights = getLights(controls);
+  const locks = controls.filter(({ kind }) => kind === 'lock');
+  const garageDoors = controls.filter(({ kind }) => kind === 'garageDoor');
+  const summary = useLiveValues((values) => ({
+    accessoryCount: home.accessories.length,
+    lightCount: lights.length,
+    litLightCount: getLitLights(lights, values).length,
+    lockCount: locks.length,
+    ...summarizeDoors(locks, garageDoors, values),
+  }));
+
+  return <AppText variant="heading">{formatHomeSummary(summary, t)}</AppText>;
+}
+
+export function SummaryHeadline({ home }: { home: Home }): ReactElement {
+  const router = useRouter();
+
+  return (
+    <Touchable onPress={() => router.push('/health')} style={styles.headline}>
+      <SummarySentence home={home} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,1 @@
+export { BulkWriteReport } from './BulkWriteReport';

@@ -1,0 +1,1 @@
+export { NoRoomsState } from './NoRoomsState';

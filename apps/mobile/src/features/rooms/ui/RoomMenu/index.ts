@@ -1,0 +1,1 @@
+export { RoomMenu } from './RoomMenu';

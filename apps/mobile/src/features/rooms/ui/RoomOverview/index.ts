@@ -1,0 +1,1 @@
+export { RoomOverview } from './RoomOverview';

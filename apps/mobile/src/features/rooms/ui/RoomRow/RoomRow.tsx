@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Room } from '@/domain/home/types';
+import { getLitLights } from '@/domain/summary/lights';
+import { filterSensorsByKind, findFirstReading } from '@/domain/summary/readings';
+import { formatTemperature, getRoomIcon, useTemperatureUnit } from '@/features/controls';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useLiveValues } from '@/store/hooks';
+import { ListRow } from '@/ui/ListRow';
+
+import { useRoomContents } from '../../lib/useRoomContents';
+
+interface RoomRowProps {
+  room: Room;
+  isSelected: boolean;
+}
+
+export function RoomRow({ room, isSelected }: RoomRowProps): ReactElement {
+  const { t } = useTranslation();
+  const openDetail = useOpenDetail();
+  const { isWide } = useWindowLayout();
+  const temperatureUnit = useTemperatureUnit();
+  const { accessories, lights, sensors } = useRoomContents(room.id);
+  const thermometers = filterSensorsByKind(sensors, 'temperature');
+  const litCount = useLiveValues((values) => getLitLights(lights, values).length);
+  const temperature = useLiveValues((values) => findFirstReading(thermometers, values)?.value);
+
+  const accessoryText = t('rooms.accessoryCount', { count: accessories.length });
+  const lightText = t('rooms.lightsOn', { count: litCount });
+
+  return (
+    <ListRow
+      variant="card"
+      icon={getRoomIcon(room.name)}
+      iconTone={litCount > 0 ? 'lighting' : 'neutral'}
+      isIconSolid={litCount > 0}
+      title={room.name}
+      subtitle={lights.length > 0 ? `${accessoryText} · ${lightText}` : accessoryText}
+      value={
+        isWide || temperature === undefined
+          ? undefined
+          : formatTemperature(temperature, temperatureUnit)
+      }
+      hasChevron={!isWide}
+      isSelected={isSelected}
+      onPress={() => openDetail({ pathname: '/rooms/[roomId]', params: { roomId: room.id } })}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { RoomRow } from './RoomRow';

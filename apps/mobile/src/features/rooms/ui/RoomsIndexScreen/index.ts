@@ -1,0 +1,1 @@
+export { RoomsIndexScreen } from './RoomsIndexScreen';

@@ -1,0 +1,43 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddToHomeButton } from '@/features/setup';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useSelectedHome } from '@/store/hooks';
+import { IconButton } from '@/ui/IconButton';
+import { ListScreen } from '@/ui/Screen';
+
+import { NoRoomsState } from '../NoRoomsState';
+import { RoomRow } from '../RoomRow';
+
+export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { isWide } = useWindowLayout();
+  const home = useSelectedHome();
+
+  return (
+    <ListScreen
+      variant="root"
+      title={t('rooms.title')}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label={t('common.search')}
+            onPress={() => router.navigate('/search')}
+          />
+          <AddToHomeButton />
+        </>
+      }
+      data={home?.rooms}
+      initialNumToRender={14}
+      keyExtractor={(room) => room.id}
+      renderItem={({ item: room }) => (
+        <RoomRow room={room} isSelected={room.id === selectedRoomId} />
+      )}
+      ListEmptyComponent={isWide ? null : <NoRoomsState />}
+    />
+  );
+}

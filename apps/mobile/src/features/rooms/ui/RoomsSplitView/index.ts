@@ -1,0 +1,1 @@
+export { RoomsSplitView } from './RoomsSplitView';
