@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useId, useState, type ReactElement } from 'react';
 
 import { durationsMs } from '@/theme';
 
@@ -11,6 +11,7 @@ import { SheetOverlay, type SheetProps } from './SheetOverlay';
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props;
+  const sheetId = useId();
   const [lastOpenProps, setLastOpenProps] = useState<SheetProps | null>(null);
   const [wasOpen, setWasOpen] = useState(false);
   const [openingCount, setOpeningCount] = useState(0);
@@ -37,7 +38,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   }
   return (
     <Portal key={openingCount}>
-      <SheetOverlay key={openingCount} {...lastOpenProps} isOpen={isOpen} />
+      <SheetOverlay key={`${sheetId}-${openingCount}`} {...lastOpenProps} isOpen={isOpen} />
     </Portal>
   );
 }
