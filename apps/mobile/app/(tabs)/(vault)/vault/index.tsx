@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { ScrollScreen } from '@/ui/Screen';
-
-export default function VaultIndexRoute(): ReactElement {
-  const { t } = useTranslation();
-
-  return <ScrollScreen variant="root" title={t('shell.tabs.vault')} />;
-}
+export { VaultScreen as default } from '@/features/vault';

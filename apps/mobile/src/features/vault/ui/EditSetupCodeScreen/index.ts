@@ -1,0 +1,1 @@
+export { EditSetupCodeScreen } from './EditSetupCodeScreen';

@@ -1,0 +1,1 @@
+export { LockedCodeCard } from './LockedCodeCard';

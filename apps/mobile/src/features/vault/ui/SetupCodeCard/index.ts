@@ -1,0 +1,1 @@
+export { SetupCodeCard } from './SetupCodeCard';

@@ -1,0 +1,1 @@
+export { SetupCodeDetail } from './SetupCodeDetail';

@@ -1,0 +1,1 @@
+export { SetupCodeEditor, type EditorMode } from './SetupCodeEditor';

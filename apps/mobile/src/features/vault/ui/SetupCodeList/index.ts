@@ -1,0 +1,1 @@
+export { SetupCodeList } from './SetupCodeList';
