@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { launchDevApp, type DevApp } from '../../session/launchDevApp';
+import { DevPanel } from '../DevPanel';
 import { styles } from './DevRoot.styles';
 
 export function DevRoot(): ReactElement | null {
@@ -24,8 +25,11 @@ export function DevRoot(): ReactElement | null {
   }
   if (devApp === null) return null;
   return (
-    <View testID="dev-root" style={styles.root}>
-      <devApp.App dependencies={devApp.fakes} />
-    </View>
+    <>
+      <View testID="dev-root" style={styles.root}>
+        <devApp.App dependencies={devApp.fakes} />
+      </View>
+      <DevPanel devApp={devApp} />
+    </>
   );
 }
