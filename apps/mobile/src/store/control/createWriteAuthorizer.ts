@@ -28,6 +28,7 @@ export interface WriteAuthorizer {
     subject?: ConfirmationSubject,
   ) => Promise<WriteAuthorization>;
   answerPrompt: (isConfirmed: boolean) => void;
+  showPaywall: () => void;
 }
 
 export function createWriteAuthorizer(
@@ -52,9 +53,12 @@ export function createWriteAuthorizer(
     });
   }
 
+  const showPaywall = (): void => void showPrompt({ type: 'paywall' });
+
   return {
     state,
     answerPrompt,
+    showPaywall,
     async authorizeWrites(writes, subject) {
       const accessoryIds = getAccessoryIds(home.getIndex(), writes);
       const actions = findSensitiveActions(home.getIndex(), writes);
@@ -64,7 +68,7 @@ export function createWriteAuthorizer(
       }
       const reportOutcomes = entitlement.passGate(accessoryIds);
       if (reportOutcomes) return { status: 'granted', reportOutcomes };
-      void showPrompt({ type: 'paywall' });
+      showPaywall();
       return { status: 'blocked' };
     },
   };

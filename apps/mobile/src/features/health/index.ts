@@ -1,0 +1,1 @@
+export { useAttentionCount } from './lib/useHealthIssues';
