@@ -8,6 +8,7 @@ export {
 export { formatControlKind, formatControlName, formatControlState } from './lib/formatControl';
 export { formatEditError, formatOutcome } from './lib/formatErrors';
 export { formatKelvin, formatPercent, formatTemperature } from './lib/formatQuantities';
+export { formatTargets } from './lib/formatTargets';
 export { getRoomIcon } from './lib/nameIcons';
 export {
   formatSensorLabel,
@@ -16,6 +17,7 @@ export {
   SENSOR_PRESENTATIONS,
 } from './lib/sensorPresentations';
 export { AccessoryRow } from './ui/AccessoryRow';
+export { ControlPanel, TargetEditor } from './ui/ControlPanel';
 export { ControlPrompts } from './ui/ControlPrompts';
 export { ControlTile } from './ui/ControlTile';
 export { OutcomeList } from './ui/OutcomeList';

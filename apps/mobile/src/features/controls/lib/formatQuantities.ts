@@ -3,6 +3,8 @@ import { convertFromCelsius, type TemperatureUnit } from '@/domain/temperature/t
 
 const KELVIN_DISPLAY_STEP = 50;
 
+export const UNKNOWN_VALUE_TEXT = '–';
+
 /** A measured temperature, to a tenth of a degree Celsius or a whole degree Fahrenheit. */
 export function formatTemperature(celsius: number, unit: TemperatureUnit): string {
   const decimalPlaces = unit === 'celsius' ? 1 : 0;
@@ -19,4 +21,8 @@ export function formatPercent(percent: number): string {
 
 export function formatKelvin(kelvin: number): string {
   return `${Math.round(kelvin / KELVIN_DISPLAY_STEP) * KELVIN_DISPLAY_STEP} K`;
+}
+
+export function formatDegrees(angle: number): string {
+  return `${Math.round(angle)}°`;
 }

@@ -1,0 +1,1 @@
+export { ClimateHero } from './ClimateHero';

@@ -1,0 +1,1 @@
+export { ClimateModePicker } from './ClimateModePicker';

@@ -1,0 +1,1 @@
+export { ColorSetting } from './ColorSetting';

@@ -1,0 +1,2 @@
+export { ControlPanel } from './ControlPanel';
+export { TargetEditor } from './TargetEditor';

@@ -1,0 +1,18 @@
+import { createStylesHook, radius, spacing } from '@/theme';
+
+export const useMotorHeroStyles = createStylesHook(({ colors }) => ({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexBasis: 110, flexGrow: 1 },
+  frame: {
+    backgroundColor: colors.surface,
+    borderRadius: radius.control,
+    borderWidth: 4,
+    height: 124,
+    marginVertical: spacing.xs,
+    overflow: 'hidden',
+    padding: spacing.xs,
+    width: 132,
+  },
+  slats: { flex: 1, gap: 3 },
+  slat: { borderRadius: 4, flex: 1 },
+}));

@@ -1,0 +1,1 @@
+export { MotorHero } from './MotorHero';

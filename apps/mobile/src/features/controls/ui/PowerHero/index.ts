@@ -1,0 +1,1 @@
+export { PowerHero } from './PowerHero';

@@ -1,0 +1,1 @@
+export { RoleChips } from './RoleChips';

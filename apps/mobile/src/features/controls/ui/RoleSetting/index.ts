@@ -1,0 +1,1 @@
+export { RoleSetting, type SettingRole } from './RoleSetting';

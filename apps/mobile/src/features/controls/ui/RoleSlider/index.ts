@@ -1,0 +1,1 @@
+export { RoleSlider } from './RoleSlider';

@@ -1,0 +1,1 @@
+export { SecurityHero } from './SecurityHero';

@@ -1,0 +1,2 @@
+export { SetpointStepper } from './SetpointStepper';
+export { StepButton } from './StepButton';
