@@ -20,7 +20,7 @@ import { createVaultLock, type VaultLock } from './createVaultLock';
 
 export type VaultWriteResult = CodeWriteResult | 'locked' | 'notFound';
 
-/** Holds no code. Only `getRevealedCode` returns one. */
+/** Holds no code, so it can be shown without authentication. */
 export interface VaultState {
   status: 'loading' | 'failed' | 'ready';
   /** Sorted by label. */
@@ -37,6 +37,8 @@ export interface VaultStore {
   loadCodes: () => Promise<boolean>;
   /** Null while the vault is locked. */
   getRevealedCode: (id: string) => SetupCode | null;
+  /** Null while the vault is locked. */
+  getRevealedCodes: () => SetupCode[] | null;
   /** The id of a saved code that has `manualCode`, other than `excludedId`. */
   findDuplicateId: (manualCode: string, excludedId?: string) => string | null;
   /** The members of `candidates` that the vault lacks. */
@@ -119,6 +121,7 @@ export function createVaultStore(
     lock,
     loadCodes: () => runExclusively(ensureLoaded),
     getRevealedCode: (id) => (isUnlocked() ? (codesById.get(id) ?? null) : null),
+    getRevealedCodes: () => (isUnlocked() ? [...codesById.values()] : null),
     findDuplicateId: (manualCode, excludedId) =>
       [...codesById.values()].find(
         (code) => code.manualCode === manualCode && code.id !== excludedId,
@@ -134,8 +137,7 @@ export function createVaultStore(
         const results: VaultWriteResult[] = [];
         for (const code of codes) {
           const id = codesById.has(code.id) ? generateId() : code.id;
-          const accessory = code.accessory && refreshReference(home.getIndex(), code.accessory);
-          results.push(await saveCode({ ...code, id, accessory }));
+          results.push(await saveCode({ ...code, id }));
         }
         publishSummaries();
         return results;

@@ -1,0 +1,53 @@
+import { isGeneratedAutomationName } from '@/domain/automation/generatedNames';
+import type { Automation } from '@/domain/home/types';
+
+import type { BackupAutomation } from './backupSchema';
+import type { BackupResolver } from './createBackupResolver';
+import type { AutomationChange, SkipReason } from './importPlan';
+import { planActions, type ActionOwnerPlan } from './planActions';
+
+/** A generated name such as "Porchlight 2230" means nothing to the user. */
+function getDisplayName({ reference, schedule, action }: BackupAutomation): string {
+  if (!isGeneratedAutomationName(reference.name)) return reference.name;
+  const subject =
+    action.kind === 'scene' ? action.scene.name : action.actions[0]?.reference.accessoryName;
+  return [schedule.time, subject].filter(Boolean).join(' ');
+}
+
+/** An interrupted import can leave a disabled schedule that runs no scene. */
+function isIncomplete({ enabled, trigger, sceneIds }: Automation): boolean {
+  return !enabled && trigger.kind === 'schedule' && sceneIds.length === 0;
+}
+
+/** `availableSceneIds` holds the backup's ids of the scenes that exist or will be created. */
+export function planAutomation(
+  resolver: BackupResolver,
+  backupAutomation: BackupAutomation,
+  availableSceneIds: ReadonlySet<string>,
+): ActionOwnerPlan<AutomationChange> {
+  const { reference, schedule, action } = backupAutomation;
+  const name = getDisplayName(backupAutomation);
+  const skipAutomation = (reason: SkipReason): ActionOwnerPlan<AutomationChange> => ({
+    entry: { name, status: 'skipped', reason },
+  });
+
+  const automation = resolver.findAutomation(reference);
+  if (automation && !isIncomplete(automation)) return { entry: { name, status: 'unchanged' } };
+  const home = resolver.findHome(reference);
+  if (!home) return skipAutomation('unknownHome');
+  if (!home.isAdministrator) return skipAutomation('notAdministrator');
+
+  const automationId = automation?.id ?? null;
+  const fields = { homeId: home.id, automationId, name: reference.name, schedule };
+  if (action.kind === 'scene') {
+    const backupSceneId = action.scene.id;
+    if (!availableSceneIds.has(backupSceneId)) return skipAutomation('unknownScene');
+    const change: AutomationChange = { ...fields, action: { kind: 'scene', backupSceneId } };
+    return { entry: { name, status: 'pending', change } };
+  }
+
+  const { actions, skippedActions } = planActions(resolver, action.actions, schedule.time);
+  if (actions.length === 0) return skipAutomation('unknownAccessory');
+  const change: AutomationChange = { ...fields, action: { kind: 'targets', actions } };
+  return { entry: { name, status: 'pending', change }, skippedActions };
+}
