@@ -52,6 +52,13 @@ describe('a write', () => {
     expect(stores.values.live.getValue(POWER)).toBe(false);
   });
 
+  it('shows its value when the accessory acknowledges it after the timeout', async () => {
+    gateway.setFault('lamp', { kind: 'delay', delayMs: 12_000 });
+    void writeValue(POWER, true);
+    await advanceTime(13_000);
+    expect(stores.values.live.getValue(POWER)).toBe(true);
+  });
+
   it('is attempted on an accessory that is marked unreachable', async () => {
     gateway.setReachable('lamp', false);
     void writeValue(POWER, true);

@@ -57,15 +57,29 @@ export function createWriteQueue(homeGateway: HomeGateway, values: ValueStore): 
     entry.resolvers.forEach((resolve) => resolve(outcome));
   }
 
+  /** A write cannot be canceled, so one that has timed out can still take effect. */
+  function watchLateAcknowledgment(
+    { characteristicId, value }: QueueEntry,
+    request: Promise<void>,
+  ): void {
+    request.then(
+      () => values.applyReport({ characteristicId, value, source: 'notification' }),
+      () => undefined,
+    );
+  }
+
   async function sendEntry(entry: QueueEntry): Promise<void> {
     const { serviceId, characteristicId, value } = entry;
     inFlightEntries.set(serviceId, entry);
     if (entry.isIntermediate) {
       throttleTimers.start(characteristicId, SLIDER_INTERVAL_MS, () => sendNextEntry(serviceId));
     }
-    const outcome = await withTimeout(
-      homeGateway.writeCharacteristic(characteristicId, value),
-    ).then((): WriteOutcome => ({ status: 'succeeded' }), createErrorOutcome);
+    const request = homeGateway.writeCharacteristic(characteristicId, value);
+    const outcome = await withTimeout(request).then(
+      (): WriteOutcome => ({ status: 'succeeded' }),
+      createErrorOutcome,
+    );
+    if (outcome.status === 'timedOut') watchLateAcknowledgment(entry, request);
     inFlightEntries.delete(serviceId);
     recordOutcome(entry, outcome);
     sendNextEntry(serviceId);

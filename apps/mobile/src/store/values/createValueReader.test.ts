@@ -39,3 +39,19 @@ it('subscribes to an accessory that is added elsewhere', async () => {
   fakes.homeGateway.setValue('lamp.lightbulb.on', true);
   expect(stores.values.live.getValue('lamp.lightbulb.on')).toBe(true);
 });
+
+it('subscribes to an accessory that missed its refresh once it answers a write', async () => {
+  const app = await startAppStores([buildLight('Lamp', { brightness: 10 })]);
+  const { homeGateway } = app.fakes;
+  homeGateway.disableNotifications();
+  homeGateway.setFault('lamp', { kind: 'hang' });
+  const { stores } = await app.relaunch();
+  await jest.advanceTimersByTimeAsync(10_000);
+  homeGateway.setFault('lamp', null);
+  await stores.control.writeCharacteristics([
+    { characteristicId: 'lamp.lightbulb.on', value: true },
+  ]);
+  await jest.advanceTimersByTimeAsync(0);
+  homeGateway.setValue('lamp.lightbulb.brightness', 60);
+  expect(stores.values.live.getValue('lamp.lightbulb.brightness')).toBe(60);
+});

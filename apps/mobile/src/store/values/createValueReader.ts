@@ -37,6 +37,8 @@ export function createValueReader(
 ): ValueReader {
   const queuedAccessoryIds = new Set<string>();
   const visibleAccessories = new Set<{ accessoryId: string }>();
+  /** The accessories whose last refresh failed, so that their subscriptions can be missing. */
+  const outdatedAccessoryIds = new Set<string>();
   let runningCount = 0;
 
   async function readCharacteristic(
@@ -61,6 +63,7 @@ export function createValueReader(
 
   async function refreshAccessory(accessoryId: string): Promise<void> {
     const characteristics = getObservedCharacteristics(home.getIndex(), accessoryId);
+    outdatedAccessoryIds.delete(accessoryId);
     const subscriptions = Promise.allSettled(
       characteristics
         .filter(isNotifying)
@@ -68,7 +71,10 @@ export function createValueReader(
     );
     const results = await Promise.all(characteristics.map(({ id }) => readCharacteristic(id)));
     if (results.some(({ isRead }) => isRead)) values.setResponding(accessoryId, true);
-    await subscriptions;
+    const isSubscribed = (await subscriptions).every(({ status }) => status === 'fulfilled');
+    if (!isSubscribed || results.some(({ isRead }) => !isRead)) {
+      outdatedAccessoryIds.add(accessoryId);
+    }
   }
 
   function getNextAccessoryId(): string | undefined {
@@ -118,6 +124,9 @@ export function createValueReader(
       combineSubscriptions(
         home.state.subscribe(({ index }, previous) => {
           if (index !== previous.index) queueNewCharacteristics(index, previous.index);
+        }),
+        values.subscribeToRecoveries((accessoryId) => {
+          if (outdatedAccessoryIds.has(accessoryId)) queueRefresh([accessoryId]);
         }),
         // Changes made while the accessory or the app was away are not replayed.
         homeGateway.subscribe((event) => {

@@ -34,6 +34,8 @@ export interface ValueStore {
   state: StoreApi<{ revision: number }>;
   live: LiveValues;
   subscribeToReports: (listener: (report: ValueReport) => void) => Unsubscribe;
+  /** Reports the id of an accessory that answers again after a period of no response. */
+  subscribeToRecoveries: (listener: (accessoryId: string) => void) => Unsubscribe;
   /** Increases with each confirmed value of the characteristic, to detect an overtaken read. */
   getSequenceNumber: (characteristicId: string) => number;
   applyReport: (report: ValueReport) => void;
@@ -56,6 +58,7 @@ export function createValueStore(
   const unresponsiveAccessoryIds = new Set<string>();
   const settlingTimers = createTimerMap();
   const reports = createEmitter<ValueReport>();
+  const recoveries = createEmitter<string>();
 
   const publishChange = (): void => state.setState(({ revision }) => ({ revision: revision + 1 }));
   const getConfirmedValue = (id: string): CharacteristicValue => confirmedValues.get(id) ?? null;
@@ -105,6 +108,7 @@ export function createValueStore(
     if (hasSettled) releasePendingValue(characteristicId);
     if (hasChanged) trackTravel(report);
     if (hasChanged || hasRecovered || hasSettled) publishChange();
+    if (hasRecovered) recoveries.emit(location.accessoryId);
     reports.emit(report);
   }
 
@@ -113,6 +117,7 @@ export function createValueStore(
     if (isResponding) unresponsiveAccessoryIds.delete(accessoryId);
     else unresponsiveAccessoryIds.add(accessoryId);
     publishChange();
+    if (isResponding) recoveries.emit(accessoryId);
   }
 
   /** Takes cached values and reachability from a snapshot only for what is new in it. */
@@ -145,6 +150,7 @@ export function createValueStore(
       isResponding: (accessoryId) => !unresponsiveAccessoryIds.has(accessoryId),
     },
     subscribeToReports: reports.subscribe,
+    subscribeToRecoveries: recoveries.subscribe,
     getSequenceNumber,
     applyReport,
     setResponding,
