@@ -1,0 +1,29 @@
+import type { ChartRange } from './chartRanges';
+import { isWithinSpan } from './coverage';
+import type { TimeSpan } from './types';
+
+const TICK_INTERVAL_HOURS: Record<ChartRange, number> = { day: 6, week: 24, month: 7 * 24 };
+
+/**
+ * Splits time at multiples of `intervalHours` on the local clock, counted from the midnight that
+ * starts the last day of `span`. Returns the intervals that overlap `span`, in order.
+ */
+export function getLocalIntervals(span: TimeSpan, intervalHours: number): TimeSpan[] {
+  const endDate = new Date(span.endMs);
+  const getBoundaryMs = (index: number): number =>
+    new Date(endDate).setHours(index * intervalHours, 0, 0, 0);
+
+  const intervals: TimeSpan[] = [];
+  let index = Math.floor(endDate.getHours() / intervalHours);
+  for (; getBoundaryMs(index + 1) > span.startMs; index -= 1) {
+    intervals.unshift({ startMs: getBoundaryMs(index), endMs: getBoundaryMs(index + 1) - 1 });
+  }
+  // The hour that daylight saving time skips is an empty interval.
+  return intervals.filter(({ startMs, endMs }) => startMs <= endMs);
+}
+
+export function getTimeTicks(range: ChartRange, span: TimeSpan): number[] {
+  return getLocalIntervals(span, TICK_INTERVAL_HOURS[range])
+    .map(({ startMs }) => startMs)
+    .filter((timeMs) => isWithinSpan(timeMs, span));
+}
