@@ -1,0 +1,20 @@
+import { getChartSpan, type ChartRange } from './chartRanges';
+import { getTimeTicks } from './timeAxis';
+
+const NOW_MS = new Date(2027, 0, 10, 14, 30).getTime();
+
+function getTickDates(range: ChartRange): Date[] {
+  return getTimeTicks(range, getChartSpan(range, NOW_MS)).map((timeMs) => new Date(timeMs));
+}
+
+test('a day has a tick every six hours of the local clock', () => {
+  expect(getTickDates('day').map((date) => date.getHours())).toEqual([18, 0, 6, 12]);
+});
+
+test('a week has a tick at each local midnight', () => {
+  expect(getTickDates('week')).toEqual([4, 5, 6, 7, 8, 9, 10].map((day) => new Date(2027, 0, day)));
+});
+
+test('a month has a tick every seven days', () => {
+  expect(getTickDates('month').map((date) => date.getDate())).toEqual([13, 20, 27, 3, 10]);
+});
