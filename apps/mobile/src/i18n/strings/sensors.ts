@@ -1,1 +1,81 @@
-export const sensors = {} as const;
+export const sensors = {
+  title: 'Sensors',
+  empty: {
+    title: 'No sensors yet',
+    message:
+      'Temperature, humidity, air quality and motion appear here when you add an accessory that measures them.',
+    listHint: 'Sensors are listed here by room.',
+    action: 'Go to Rooms',
+  },
+  missing: {
+    title: 'This sensor is not in your home',
+    message: 'If it comes back, its history comes back with it.',
+    action: 'See all sensors',
+  },
+  now: '{{name}} now',
+  lastKnown: 'Last known: {{value}}',
+  menu: { details: 'Accessory details' },
+  rangeLabel: 'Time range',
+  ranges: { day: '24 h', week: '7 d', month: '30 d' },
+  periods: { day: '24 hours', week: '7 days', month: '30 days' },
+  noReadings: {
+    title: 'Readings appear as the app records them',
+    message: 'Porchlight records every 15 minutes while it is open.',
+  },
+  loadFailed: {
+    title: 'History could not be read',
+    message: 'Your readings have not been changed.',
+  },
+  statistics: {
+    lowest: 'Lowest',
+    average: 'Average',
+    highest: 'Highest',
+    best: 'Best',
+    worst: 'Worst',
+    lastEvent: 'Last event',
+    none: 'None',
+    events_one: 'Event',
+    events_other: 'Events',
+  },
+  eventCount_zero: 'No events',
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
+  cursor: {
+    day: '{{value}} at {{time}}',
+    date: '{{value}} on {{date}} at {{time}}',
+    interval: '{{events}}, {{interval}}',
+    notRecorded: 'Not recorded',
+  },
+  timeInterval: '{{start}} to {{end}}',
+  age: {
+    now: 'Just now',
+    minutes: '{{count}} min ago',
+    hours: '{{count}} h ago',
+    days_one: '{{count}} day ago',
+    days_other: '{{count}} days ago',
+  },
+  coverage: {
+    complete: 'Recorded throughout the last {{period}}.',
+    share: 'Recorded for {{count}} of the last {{period}}.',
+    hours_one: 'Recorded for {{count}} hour of the last {{period}}.',
+    hours_other: 'Recorded for {{count}} hours of the last {{period}}.',
+    underAnHour: 'Recorded for under an hour of the last {{period}}.',
+    limitedByRetention: '{{coverage}} History is kept for {{count}} days.',
+  },
+  summary: {
+    subject: '{{name}} over the last {{period}}',
+    single: '{{subject}}: one reading, {{reading}}.',
+    line: '{{subject}}: from {{min}} to {{max}}, average {{average}}.',
+    events: '{{subject}}: {{events}}.',
+    eventsWithLast: '{{subject}}: {{events}}, the last on {{date}} at {{time}}.',
+  },
+  retention: {
+    title: 'Keep sensor history',
+    days: '{{count}} days',
+    hint: 'Readings stay on this device. Older ones are deleted each day.',
+    confirmTitle: 'Keep only {{count}} days?',
+    confirmMessage:
+      'Readings from before {{date}} will be deleted for every sensor in all your homes. This cannot be undone.',
+    confirm: 'Delete older readings',
+  },
+} as const;

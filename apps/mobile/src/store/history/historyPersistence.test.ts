@@ -116,7 +116,7 @@ describe('saving', () => {
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
     app.stop();
 
-    const newId = app.fakes.homeGateway.regenerateIds().get(THERMOMETER_ID);
+    const newId = app.fakes.homeGateway.regenerateIds()(THERMOMETER_ID);
 
     expect(await readLineValues(await app.relaunch(), newId, 'week')).toEqual([[1], [20, 20]]);
   });

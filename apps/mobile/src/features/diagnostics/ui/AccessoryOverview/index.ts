@@ -1,0 +1,1 @@
+export { AccessoryOverview } from './AccessoryOverview';

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  titleLine: {
+    columnGap: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  wrappingText: { maxWidth: '100%' },
+});

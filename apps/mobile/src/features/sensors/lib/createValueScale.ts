@@ -1,0 +1,44 @@
+import type { LineStatistics } from '@/domain/history/lineHistory';
+import { getAxisLimits, getValueTicks } from '@/domain/history/valueAxis';
+import type { SensorKind } from '@/domain/sensor/sensorKinds';
+import { convertFromCelsius } from '@/domain/temperature/temperatureUnits';
+import { formatSensorValue, type FormatContext } from '@/features/controls';
+
+const AIR_QUALITY_TICKS = [1, 2, 3, 4, 5];
+
+export interface ValueScale {
+  /** Converts a stored value to the chart's y coordinate. */
+  toY: (value: number) => number;
+  /** Ascending y coordinates. */
+  ticks: number[];
+  formatTick: (y: number) => string;
+}
+
+/** A rating of 1 is the best, and is drawn at the top. */
+function invertRating(rating: number): number {
+  return AIR_QUALITY_TICKS.length + 1 - rating;
+}
+
+export function createValueScale(
+  kind: SensorKind,
+  { min, max }: LineStatistics,
+  context: FormatContext,
+): ValueScale {
+  if (kind === 'airQuality') {
+    return {
+      toY: invertRating,
+      ticks: AIR_QUALITY_TICKS,
+      formatTick: (y) => formatSensorValue(kind, invertRating(y), context),
+    };
+  }
+  if (kind === 'temperature') {
+    const toY = (celsius: number): number => convertFromCelsius(celsius, context.temperatureUnit);
+    const ticks = getValueTicks(toY(min), toY(max), getAxisLimits(kind));
+    return { toY, ticks, formatTick: (y) => `${y}°` };
+  }
+  return {
+    toY: (value) => value,
+    ticks: getValueTicks(min, max, getAxisLimits(kind)),
+    formatTick: (y) => formatSensorValue(kind, y, context),
+  };
+}

@@ -1,0 +1,45 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import type { ChartRange } from '@/domain/history/chartRanges';
+import { MINUTE_MS, SECOND_MS } from '@/domain/history/durations';
+import type { Sensor } from '@/domain/sensor/resolveSensors';
+import { createTimerMap } from '@/store/async/createTimerMap';
+import { combineSubscriptions } from '@/store/async/subscriptions';
+import { useStores } from '@/store/contexts';
+import type { SensorHistory } from '@/store/history/createHistoryStore';
+import { useRecordValue } from '@/store/hooks';
+
+/** A sensor that reports continuously reloads its chart at most this often. */
+const RELOAD_THROTTLE_MS = 2 * SECOND_MS;
+
+/** The history of `sensor`, kept current while the screen is focused. */
+export function useSensorHistory(
+  sensor: Sensor,
+  range: ChartRange,
+): UseQueryResult<SensorHistory | null> {
+  const { history } = useStores();
+  const queryClient = useQueryClient();
+  const retentionDays = useRecordValue(history.retentionRecord);
+  const isFocused = useIsFocused();
+  const characteristicId = sensor.characteristic.id;
+
+  useEffect(() => {
+    const timers = createTimerMap();
+    const unsubscribe = history.subscribeToReadings((recordedId) => {
+      if (recordedId !== characteristicId || timers.has('reload')) return;
+      timers.start('reload', RELOAD_THROTTLE_MS, () => {
+        void queryClient.invalidateQueries({ queryKey: ['history', characteristicId] });
+      });
+    });
+    return combineSubscriptions(unsubscribe, () => timers.cancelAll());
+  }, [history, queryClient, characteristicId]);
+
+  return useQuery({
+    queryKey: ['history', characteristicId, range, retentionDays],
+    queryFn: () => history.readHistory(sensor, range),
+    refetchInterval: MINUTE_MS,
+    subscribed: isFocused,
+  });
+}

@@ -1,0 +1,1 @@
+export { ReadingLineChart } from './ReadingLineChart';

@@ -1,0 +1,1 @@
+export { SensorChartScreen } from './SensorChartScreen';

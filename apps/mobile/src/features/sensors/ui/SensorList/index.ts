@@ -1,0 +1,1 @@
+export { SensorList } from './SensorList';

@@ -1,0 +1,1 @@
+export { SensorRow } from './SensorRow';

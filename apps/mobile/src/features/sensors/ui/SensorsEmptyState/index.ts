@@ -1,0 +1,1 @@
+export { SensorsEmptyState } from './SensorsEmptyState';

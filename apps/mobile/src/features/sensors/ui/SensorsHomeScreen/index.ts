@@ -1,0 +1,1 @@
+export { SensorsHomeScreen } from './SensorsHomeScreen';

@@ -1,0 +1,122 @@
+import { useFont } from '@shopify/react-native-skia';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { CartesianChart, type CartesianChartRenderArg, type ChartBounds } from 'victory-native';
+
+import type { ChartRange } from '@/domain/history/chartRanges';
+import { getTimeTicks } from '@/domain/history/timeAxis';
+import type { TimeSpan } from '@/domain/history/types';
+import { fontAssets, spacing, typography, useAppTheme } from '@/theme';
+
+import { formatTimeTick } from '../../lib/formatTimes';
+import { useChartHeight } from '../../lib/useChartHeight';
+import { CursorLabel } from './CursorLabel';
+import { CursorLine } from './CursorLine';
+
+/** A horizontal drag of this many points scrubs, and a vertical one scrolls the screen. */
+const DRAG_THRESHOLD = 8;
+const MAX_AXIS_FONT_SCALE = 1.3;
+const Y_KEYS: 'y'[] = ['y'];
+
+/** A null `y` breaks a line. It is a type alias because victory-native needs an index signature. */
+export type ChartPoint = { timeMs: number; y: number | null };
+
+export type ChartGeometry = CartesianChartRenderArg<ChartPoint, 'y'>;
+
+interface TimeChartProps {
+  points: ChartPoint[];
+  span: TimeSpan;
+  range: ChartRange;
+  /** Ascending. The first and the last bound the y axis. */
+  yTicks: number[];
+  formatYTick: (y: number) => string;
+  /** Read by a screen reader in place of the drawing. */
+  summary: string;
+  cursor: { timeMs: number; label: string };
+  onScrub: (timeMs: number) => void;
+  /** Drawn above the cursor line, and not clipped to the plot area. */
+  renderSeries: (geometry: ChartGeometry) => ReactNode;
+}
+
+/** The axes, cursor and scrubbing that every chart shares. */
+export function TimeChart({
+  points,
+  span,
+  range,
+  yTicks,
+  formatYTick,
+  summary,
+  cursor,
+  onScrub,
+  renderSeries,
+}: TimeChartProps): ReactElement {
+  const { colors } = useAppTheme();
+  const height = useChartHeight();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
+  const font = useFont(fontAssets.regular, typography.footnote.fontSize * fontScale);
+  const [bounds, setBounds] = useState<ChartBounds>({ left: 0, right: 1, top: 0, bottom: 1 });
+  const msPerPoint = (span.endMs - span.startMs) / (bounds.right - bounds.left);
+  const timeTicks = getTimeTicks(range, span);
+  const axisStyle = { font, labelColor: colors.textSecondary, lineColor: colors.divider };
+
+  const scrubTo = ({ x }: { x: number }): void =>
+    onScrub(span.startMs + (x - bounds.left) * msPerPoint);
+  const gestures = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onStart(scrubTo)
+      .onUpdate(scrubTo),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onEnd(scrubTo),
+  );
+
+  return (
+    <View accessible role="img" aria-label={summary}>
+      <CursorLabel
+        text={cursor.label}
+        centerX={bounds.left + (cursor.timeMs - span.startMs) / msPerPoint}
+      />
+      <View style={{ height }}>
+        <CartesianChart
+          data={points}
+          xKey="timeMs"
+          yKeys={Y_KEYS}
+          domain={{ x: [span.startMs, span.endMs] }}
+          padding={{ top: spacing.sm, right: spacing.sm }}
+          domainPadding={{ top: spacing.xs, bottom: spacing.sm }}
+          xAxis={{
+            ...axisStyle,
+            lineWidth: 0,
+            tickValues: timeTicks,
+            tickCount: timeTicks.length,
+            formatXLabel: (timeMs) => formatTimeTick(timeMs, range),
+          }}
+          yAxis={[
+            {
+              ...axisStyle,
+              lineWidth: 1,
+              labelOffset: spacing.sm,
+              tickValues: yTicks,
+              tickCount: yTicks.length,
+              formatYLabel: (y) => formatYTick(y ?? 0),
+            },
+          ]}
+          customGestures={gestures}
+          onChartBoundsChange={setBounds}
+          renderOutside={renderSeries}
+        >
+          {({ xScale, yScale, chartBounds }) => (
+            <CursorLine
+              x={xScale(cursor.timeMs)}
+              top={chartBounds.top}
+              bottom={yScale(Math.min(...yTicks))}
+              color={colors.outline}
+            />
+          )}
+        </CartesianChart>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { TimeChart, type ChartGeometry, type ChartPoint } from './TimeChart';

@@ -1,0 +1,44 @@
+import type { Page } from 'playwright-core';
+
+import type { Scenario } from '../Scenario';
+
+const TEMPERATURE_PATH = '/history/living-room-sensor.temperatureSensor.currentTemperature';
+const MOTION_PATH = '/history/living-room-sensor.motionSensor.motionDetected';
+
+function selectRange(name: string): (page: Page) => Promise<void> {
+  return (page) => page.getByRole('radio', { name }).click();
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'sensors', path: '/sensors' },
+  { name: 'sensors-empty', fixture: 'empty-home', path: '/sensors' },
+  { name: 'sensors-long-names', fixture: 'long-names', path: '/sensors' },
+  {
+    name: 'chart-day',
+    path: '/sensors',
+    steps: (page) => page.getByRole('button', { name: /^Temperature, Living Room/ }).click(),
+  },
+  { name: 'chart-week', path: TEMPERATURE_PATH, steps: selectRange('7 d') },
+  {
+    name: 'chart-month',
+    path: '/history/air-monitor.airQualitySensor.vocDensity',
+    steps: selectRange('30 d'),
+  },
+  { name: 'chart-motion', path: MOTION_PATH },
+  { name: 'chart-motion-week', path: MOTION_PATH, steps: selectRange('7 d') },
+  { name: 'chart-air-quality', path: '/history/air-monitor.airQualitySensor.airQuality' },
+  { name: 'chart-new-sensor', path: '/history/leak-sensor.temperatureSensor.currentTemperature' },
+  { name: 'chart-long-names', fixture: 'long-names', path: TEMPERATURE_PATH },
+  {
+    name: 'chart-no-readings',
+    fixture: 'healthy',
+    path: '/sensors',
+    steps: async (page) => {
+      await page.evaluate(() => {
+        const [{ id: homeId = '', accessories = [] } = {}] = fakes.homeGateway.database.homes;
+        return [homeId, accessories];
+      });
+    },
+  },
+  { name: 'chart-missing-sensor', path: '/history/removed' },
+];
