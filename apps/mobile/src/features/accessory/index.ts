@@ -1,0 +1,2 @@
+export { AccessoryDetailScreen } from './ui/AccessoryDetailScreen';
+export { NameAndRoomScreen } from './ui/NameAndRoomScreen';

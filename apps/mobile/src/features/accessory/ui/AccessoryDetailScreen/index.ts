@@ -1,0 +1,1 @@
+export { AccessoryDetailScreen } from './AccessoryDetailScreen';

@@ -1,0 +1,1 @@
+export { RemovedAccessoryScreen } from './RemovedAccessoryScreen';
