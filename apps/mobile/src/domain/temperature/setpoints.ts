@@ -27,7 +27,9 @@ export function listSetpoints(characteristic: Characteristic, unit: TemperatureU
   const lastDegrees = getSetpointDegrees(Math.min(max, MAX_SETPOINT_CELSIUS), unit);
   const setpointsByDegrees = new Map<number, number>();
   for (let degrees = firstDegrees; degrees <= lastDegrees; degrees += DISPLAY_STEPS[unit]) {
-    const celsius = normalizeValue(characteristic, convertToCelsius(degrees, unit));
+    const nearestValue = normalizeValue(characteristic, convertToCelsius(degrees, unit));
+    // The write path normalizes again, which moves a maximum that is not on a step.
+    const celsius = nearestValue === null ? null : normalizeValue(characteristic, nearestValue);
     if (typeof celsius === 'number') {
       setpointsByDegrees.set(getSetpointDegrees(celsius, unit), celsius);
     }

@@ -6,7 +6,7 @@ export {
   type FormatContext,
 } from './lib/formatContext';
 export { formatControlKind, formatControlName, formatControlState } from './lib/formatControl';
-export { formatEditError, formatOutcome } from './lib/formatErrors';
+export { formatAccessoryName, formatEditError, formatOutcome } from './lib/formatErrors';
 export { formatKelvin, formatPercent, formatTemperature } from './lib/formatQuantities';
 export { formatTargets } from './lib/formatTargets';
 export { getRoomIcon } from './lib/nameIcons';
@@ -16,6 +16,7 @@ export {
   formatSensorValue,
   SENSOR_PRESENTATIONS,
 } from './lib/sensorPresentations';
+export { useTapHandlers } from './lib/useTapHandlers';
 export { AccessoryRow } from './ui/AccessoryRow';
 export { ControlPanel, TargetEditor } from './ui/ControlPanel';
 export { ControlPrompts } from './ui/ControlPrompts';
