@@ -1,5 +1,6 @@
 export const rooms = {
   title: 'Rooms',
+  showAll: 'Show all',
   accessoryCount_zero: 'No accessories',
   accessoryCount_one: '{{count}} accessory',
   accessoryCount_other: '{{count}} accessories',

@@ -9,6 +9,7 @@ export const useSheetStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.background,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    boxShadow: `0 0 0 1px ${colors.divider}`,
   },
   handle: { alignItems: 'center', paddingBottom: spacing.lg, paddingTop: spacing.sm },
   grabber: { backgroundColor: colors.outline, borderRadius: radius.pill, height: 4, width: 40 },

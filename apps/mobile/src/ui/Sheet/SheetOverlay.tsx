@@ -94,6 +94,7 @@ export function SheetOverlay({
         failOffsetX={PAN_THRESHOLD}
         enableContentPanningGesture={!isScrollable}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose
         onClose={isOpen ? onClose : undefined}
         backgroundComponent={null}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Control } from '@/domain/control/types';
 import type { Home } from '@/domain/home/types';
 import { ControlTile } from '@/features/controls';
+import { RoomGrid } from '@/features/rooms';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useHomeIndex } from '@/store/hooks';
 import { EmptyState } from '@/ui/EmptyState';
@@ -99,6 +100,7 @@ export function HomeOverview({ home, favoriteControls, onEdit }: HomeOverviewPro
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
+        ListFooterComponent={isWide && favoriteControls.length > 0 ? <RoomGrid rooms={home.rooms} /> : null}
       />
       <HomePickerSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
     </>

@@ -5,8 +5,6 @@ import type { Room } from '@/domain/home/types';
 import { getLitLights } from '@/domain/summary/lights';
 import { filterSensorsByKind, findFirstReading } from '@/domain/summary/readings';
 import { formatTemperature, getRoomIcon, useTemperatureUnit } from '@/features/controls';
-import { useOpenDetail } from '@/hooks/useOpenDetail';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useLiveValues } from '@/store/hooks';
 import { ListRow } from '@/ui/ListRow';
 
@@ -14,13 +12,14 @@ import { useRoomContents } from '../../lib/useRoomContents';
 
 interface RoomRowProps {
   room: Room;
-  isSelected: boolean;
+  /** Omits the temperature and the chevron, for a narrow pane. */
+  isCompact?: boolean;
+  isSelected?: boolean;
+  onPress: () => void;
 }
 
-export function RoomRow({ room, isSelected }: RoomRowProps): ReactElement {
+export function RoomRow({ room, isCompact, isSelected, onPress }: RoomRowProps): ReactElement {
   const { t } = useTranslation();
-  const openDetail = useOpenDetail();
-  const { isWide } = useWindowLayout();
   const temperatureUnit = useTemperatureUnit();
   const { accessories, lights, sensors } = useRoomContents(room.id);
   const thermometers = filterSensorsByKind(sensors, 'temperature');
@@ -39,13 +38,13 @@ export function RoomRow({ room, isSelected }: RoomRowProps): ReactElement {
       title={room.name}
       subtitle={lights.length > 0 ? `${accessoryText} · ${lightText}` : accessoryText}
       value={
-        isWide || temperature === undefined
+        isCompact || temperature === undefined
           ? undefined
           : formatTemperature(temperature, temperatureUnit)
       }
-      hasChevron={!isWide}
+      hasChevron={!isCompact}
       isSelected={isSelected}
-      onPress={() => openDetail({ pathname: '/rooms/[roomId]', params: { roomId: room.id } })}
+      onPress={onPress}
     />
   );
 }

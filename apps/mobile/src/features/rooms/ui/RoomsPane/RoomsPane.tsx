@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddToHomeButton } from '@/features/setup';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useSelectedHome } from '@/store/hooks';
 import { IconButton } from '@/ui/IconButton';
 import { ListScreen } from '@/ui/Screen';
 
+import { getRoomHref } from '../../lib/getRoomHref';
 import { NoRoomsState } from '../NoRoomsState';
 import { RoomRow } from '../RoomRow';
 
@@ -15,6 +17,7 @@ export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): Reac
   const { t } = useTranslation();
   const router = useRouter();
   const { isWide } = useWindowLayout();
+  const openDetail = useOpenDetail();
   const home = useSelectedHome();
 
   return (
@@ -35,7 +38,7 @@ export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): Reac
       initialNumToRender={14}
       keyExtractor={(room) => room.id}
       renderItem={({ item: room }) => (
-        <RoomRow room={room} isSelected={room.id === selectedRoomId} />
+        <RoomRow room={room} isCompact={isWide} onPress={() => openDetail(getRoomHref(room.id))} isSelected={room.id === selectedRoomId} />
       )}
       ListEmptyComponent={isWide ? null : <NoRoomsState />}
     />

@@ -1,0 +1,1 @@
+export { RoomGrid } from './RoomGrid';
