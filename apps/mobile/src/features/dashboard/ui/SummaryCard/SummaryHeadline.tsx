@@ -6,6 +6,7 @@ import { getLights } from '@/domain/control/lightWrites';
 import type { Home } from '@/domain/home/types';
 import { summarizeDoors } from '@/domain/summary/doors';
 import { getLitLights } from '@/domain/summary/lights';
+import { useAttentionCount } from '@/features/health';
 import { useHomeIndex, useLiveValues } from '@/store/hooks';
 import { AppText } from '@/ui/AppText';
 import { Touchable } from '@/ui/Touchable';
@@ -32,11 +33,25 @@ function SummarySentence({ home }: { home: Home }): ReactElement {
 }
 
 export function SummaryHeadline({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation();
   const router = useRouter();
+  const attentionCount = useAttentionCount();
 
   return (
     <Touchable onPress={() => router.push('/health')} style={styles.headline}>
       <SummarySentence home={home} />
+      {attentionCount > 0 ? (
+        <AppText variant="caption" tone="secondary">
+          {`${t('dashboard.summary.attention', { count: attentionCount })} · `}
+          <AppText variant="captionStrong" tone="accent">
+            {t('dashboard.summary.review')}
+          </AppText>
+        </AppText>
+      ) : (
+        <AppText variant="caption" tone="secondary">
+          {t('dashboard.summary.noAttention')}
+        </AppText>
+      )}
     </Touchable>
   );
 }
