@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildHome, buildLight } from '../../dev/builders';
-import { advanceTime, renderApp, setWindowSize, type RenderAppOptions } from '../support/renderApp';
+import { renderApp, setWindowSize, type RenderAppOptions } from '../support/renderApp';
 import { getTileServiceIds, pressByRole } from '../support/screenActions';
 
 function renderHome(options: RenderAppOptions = {}) {
@@ -61,8 +61,7 @@ describe('on a phone', () => {
 
   test('the list stays reachable when a link opens a tab at a detail', async () => {
     const { getPathname } = await renderHome();
-    act(() => router.navigate('/rooms/study'));
-    await advanceTime();
+    await act(async () => router.navigate('/rooms/study'));
 
     await pressByRole('tab', 'Rooms');
 
@@ -104,7 +103,7 @@ describe('on a tablet', () => {
     const { getPathname } = await renderHome({ window: 'tablet', url: '/rooms' });
     await pressByRole('button', /^Study/);
     await pressByRole('button', /^Kitchen/);
-    act(() => setWindowSize('phone'));
+    await act(async () => setWindowSize('phone'));
 
     await pressByRole('button', 'Back');
 

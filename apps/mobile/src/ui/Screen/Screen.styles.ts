@@ -14,6 +14,7 @@ export const useScreenStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.xs,
+    justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
   },
   largeTitle: {
@@ -24,8 +25,8 @@ export const useScreenStyles = createStylesHook(({ colors }) => ({
     minHeight: sizes.touchTarget,
   },
   largeTitleText: { flexShrink: 1 },
-  centeredTitle: { flexShrink: 1, fontSize: 17 },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget },
+  centeredTitle: { flex: 1, fontSize: 17 },
+  side: { minWidth: sizes.touchTarget },
   leading: { marginLeft: BUTTON_OUTSET },
   actions: {
     alignItems: 'center',

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useAppTheme } from '@/theme';
@@ -72,6 +73,8 @@ export function ScreenHeader({
   const styles = useScreenStyles();
   const goBack = useGoBack();
   const { isWide } = useWindowLayout();
+  // The leading side takes the width of the actions, which centers the title between the two.
+  const { width: actionsWidth, onLayout: onActionsLayout } = useContainerWidth();
 
   if (variant === 'root' || (variant === 'detail' && isWide)) {
     return (
@@ -84,7 +87,7 @@ export function ScreenHeader({
 
   return (
     <View style={styles.header}>
-      <View style={[styles.side, styles.leading]}>
+      <View style={[styles.side, styles.leading, { width: actionsWidth }]}>
         {variant !== 'modal' && (
           <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? goBack} />
         )}
@@ -101,7 +104,7 @@ export function ScreenHeader({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.actions]}>
+      <View onLayout={onActionsLayout} style={[styles.side, styles.actions]}>
         {actions}
         {variant === 'modal' && (
           <IconButton icon="close" label={t('common.close')} onPress={onBack ?? goBack} />

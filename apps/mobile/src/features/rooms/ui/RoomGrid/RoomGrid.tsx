@@ -27,7 +27,7 @@ export function RoomGrid({ rooms }: { rooms: Room[] }): ReactElement {
       {splitIntoRows(rooms.slice(0, MAX_ROOM_COUNT), columnCount).map((rowRooms, rowIndex) => (
         <TileRow key={rowIndex} columnCount={columnCount}>
           {rowRooms.map((room) => (
-            <RoomRow key={room.id} room={room} onPress={() => router.navigate(getRoomHref(room.id), { withAnchor: true })} />
+            <RoomRow key={room.id} room={room} onPress={() => router.navigate(getRoomHref(room.id))} />
           ))}
         </TileRow>
       ))}

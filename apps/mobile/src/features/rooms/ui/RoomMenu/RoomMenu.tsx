@@ -39,7 +39,7 @@ export function RoomMenu({ room }: { room: Room }): ReactElement {
     subtitle: t('rooms.menu.saveAsSceneHint'),
     isDisabled: !isAdministrator,
     onPress: () =>
-      router.push({ pathname: '/scenes/new', params: { roomId: room.id } }, { withAnchor: true }),
+      router.push({ pathname: '/scenes/new', params: { roomId: room.id } }),
   };
   const hasSceneTargets = controls.some((control) => control.kind !== 'sensor');
 

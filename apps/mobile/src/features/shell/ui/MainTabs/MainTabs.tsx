@@ -11,13 +11,16 @@ import { useResetTabsOnHomeChange } from '../../lib/useResetTabsOnHomeChange';
 import { BottomBar } from '../BottomBar';
 import { Sidebar } from '../Sidebar';
 
+/** Keeps a tab's first screen beneath a detail that a link opens in that tab. */
+const ANCHORED_STACK_PARAMS = { initial: false };
+
 function TabNavigation({ state, navigation }: BottomTabBarProps): ReactElement {
   const { isWide } = useWindowLayout();
   const focusedRoute = state.routes[state.index];
   const selectedKey =
     TABS.find((tab) => getTabRouteName(tab) === focusedRoute?.name)?.key ?? 'dashboard';
 
-  useResetTabsOnHomeChange(navigation, state);
+  useResetTabsOnHomeChange(navigation);
 
   function selectTab(tab: TabDefinition): void {
     const route = state.routes.find(({ name }) => name === getTabRouteName(tab));
@@ -47,7 +50,7 @@ export function MainTabs(): ReactElement {
         tabBar={(props) => <TabNavigation {...props} />}
       >
         {TABS.map((tab) => (
-          <Tabs.Screen key={tab.key} name={getTabRouteName(tab)} />
+          <Tabs.Screen key={tab.key} name={getTabRouteName(tab)} initialParams={ANCHORED_STACK_PARAMS} />
         ))}
       </Tabs>
     </TabBarHeightContext>
