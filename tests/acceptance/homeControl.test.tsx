@@ -9,7 +9,9 @@ const LIGHT_NAMES = ['First', 'Second', 'Third'];
 const SERVICE_IDS = ['first.lightbulb', 'second.lightbulb', 'third.lightbulb'];
 
 function buildLivingRoomHome() {
-  return buildHome({ rooms: { 'Living Room': LIGHT_NAMES.map((name) => buildLight(name, { on: true })) } });
+  return buildHome({
+    rooms: { 'Living Room': LIGHT_NAMES.map((name) => buildLight(name, { on: true })) },
+  });
 }
 
 test('acceptance check 1: a denied permission shows a card that opens the system settings', async () => {
@@ -29,12 +31,19 @@ test('acceptance check 4: "All lights off" turns off all three lights within 10 
   fireEvent.press(screen.getByRole('button', { name: 'All lights off' }));
   await advanceTime(10_000);
 
-  expect(SERVICE_IDS.map((id) => fakes.homeGateway.getValue(`${id}.on`))).toEqual([false, false, false]);
+  expect(SERVICE_IDS.map((id) => fakes.homeGateway.getValue(`${id}.on`))).toEqual([
+    false,
+    false,
+    false,
+  ]);
   expect(screen.getAllByRole('button', { name: /, Off$/ })).toHaveLength(3);
 });
 
 test('acceptance check 5: a favourite dragged to the top stays there after a relaunch', async () => {
-  const { relaunch } = await renderApp({ homes: [buildLivingRoomHome()], favoriteServiceIds: SERVICE_IDS });
+  const { relaunch } = await renderApp({
+    homes: [buildLivingRoomHome()],
+    favoriteServiceIds: SERVICE_IDS,
+  });
   await pressByRole('button', 'Edit favourites');
 
   // The gesture needs real layout, so the browser suite performs it.

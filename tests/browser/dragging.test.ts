@@ -13,13 +13,17 @@ async function dragBetween(page: Page, source: Locator, target: Locator): Promis
   if (!targetBox) throw new Error('The drag target is not visible.');
   await page.mouse.down();
   await page.waitForTimeout(PRESS_DURATION_MS);
-  await page.mouse.move(targetBox.x + targetBox.width / 2, targetBox.y + targetBox.height / 3, { steps: 20 });
+  await page.mouse.move(targetBox.x + targetBox.width / 2, targetBox.y + targetBox.height / 3, {
+    steps: 20,
+  });
   await page.waitForTimeout(PRESS_DURATION_MS);
   await page.mouse.up();
 }
 
 function getWrittenIds(page: Page): Promise<string[]> {
-  return page.evaluate(() => fakes.homeGateway.recordedWrites.map((write) => write.characteristicId));
+  return page.evaluate(() =>
+    fakes.homeGateway.recordedWrites.map((write) => write.characteristicId),
+  );
 }
 
 test('a favourite dragged to the top stays there after a reload', async () => {
@@ -32,24 +36,39 @@ test('a favourite dragged to the top stays there after a reload', async () => {
   await page.reload();
   await waitForApp(page);
 
-  const firstTileId = await page.getByTestId(/^tile-/).first().getAttribute('data-testid');
+  const firstTileId = await page
+    .getByTestId(/^tile-/)
+    .first()
+    .getAttribute('data-testid');
   expect(firstTileId).toBe('tile-thermostat.thermostat');
 });
 
 test('a drag from a slider that ends over a tile writes only the brightness', async () => {
   const page = await openApp({ path: '/rooms/living-room' });
 
-  await dragBetween(page, page.getByRole('slider', { name: 'Brightness' }), page.getByTestId('tile-reading-lamp.lightbulb'));
+  await dragBetween(
+    page,
+    page.getByRole('slider', { name: 'Brightness' }),
+    page.getByTestId('tile-reading-lamp.lightbulb'),
+  );
 
   expect(new Set(await getWrittenIds(page))).toEqual(
-    new Set(['reading-lamp.lightbulb.brightness', 'ceiling.lightbulb.brightness', 'shelf-strip.lightbulb.brightness']),
+    new Set([
+      'reading-lamp.lightbulb.brightness',
+      'ceiling.lightbulb.brightness',
+      'shelf-strip.lightbulb.brightness',
+    ]),
   );
 });
 
 test('a drag from one tile to another toggles neither', async () => {
   const page = await openApp();
 
-  await dragBetween(page, page.getByTestId('tile-pendant.lightbulb'), page.getByTestId('tile-reading-lamp.lightbulb'));
+  await dragBetween(
+    page,
+    page.getByTestId('tile-pendant.lightbulb'),
+    page.getByTestId('tile-reading-lamp.lightbulb'),
+  );
 
   expect(await getWrittenIds(page)).toEqual([]);
 });
@@ -58,8 +77,13 @@ test('dragging a sheet down closes it', async () => {
   const page = await openApp();
   await page.getByRole('button', { name: 'Maple House' }).click();
 
-  await dragBetween(page, page.getByRole('heading', { name: 'Your homes' }), page.getByRole('tab', { name: 'Scenes' }));
+  await dragBetween(
+    page,
+    page.getByRole('heading', { name: 'Your homes' }),
+    page.getByRole('tab', { name: 'Scenes' }),
+  );
 
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-  expect(await page.getByText('Your homes').isVisible()).toBe(false);
+  await expect(
+    page.getByText('Your homes').waitFor({ state: 'detached' }),
+  ).resolves.toBeUndefined();
 });

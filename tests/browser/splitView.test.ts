@@ -11,16 +11,19 @@ async function getHorizontalSpan(locator: Locator): Promise<{ left: number; righ
   return { left: box.x, right: box.x + box.width };
 }
 
-test.each(['tablet', 'tablet-portrait'] as const)('the sidebar, the list and the detail sit side by side on a %s', async (window) => {
-  const page = await openApp({ path: '/rooms/kitchen', window });
+test.each(['tablet', 'tablet-portrait'] as const)(
+  'the sidebar, the list and the detail sit side by side on a %s',
+  async (window) => {
+    const page = await openApp({ path: '/rooms/kitchen', window });
 
-  const sidebar = await getHorizontalSpan(page.getByRole('tab', { name: 'Rooms' }));
-  const list = await getHorizontalSpan(page.getByRole('button', { name: /^Kitchen, / }));
-  const detail = await getHorizontalSpan(page.getByTestId('tile-pendant.lightbulb'));
+    const sidebar = await getHorizontalSpan(page.getByRole('tab', { name: 'Rooms' }));
+    const list = await getHorizontalSpan(page.getByRole('button', { name: /^Kitchen, / }));
+    const detail = await getHorizontalSpan(page.getByTestId('tile-pendant.lightbulb'));
 
-  expect(sidebar.right).toBeLessThan(list.left);
-  expect(list.right).toBeLessThan(detail.left);
-});
+    expect(sidebar.right).toBeLessThan(list.left);
+    expect(list.right).toBeLessThan(detail.left);
+  },
+);
 
 test('typed text survives a resize from a tablet to a phone', async () => {
   const page = await openApp({ path: '/rooms/kitchen', window: 'tablet' });

@@ -11,7 +11,10 @@ function renderDashboard(options: RenderAppOptions = {}) {
   const house = buildHome({
     name: 'House',
     rooms: {
-      Garden: [buildLight('Lantern'), buildSensor('Mast', 'temperatureSensor', { currentTemperature: 4 })],
+      Garden: [
+        buildLight('Lantern'),
+        buildSensor('Mast', 'temperatureSensor', { currentTemperature: 4 }),
+      ],
       Kitchen: [
         buildLight('Lamp', { on: true }),
         buildLight('Pendant', { on: true }),
@@ -21,8 +24,16 @@ function renderDashboard(options: RenderAppOptions = {}) {
       ],
     },
   });
-  const cabin = buildHome({ name: 'Cabin', isPrimary: false, rooms: { Loft: [buildLight('Cabin light', { on: true })] } });
-  return renderApp({ homes: [house, cabin], favoriteServiceIds: [LAMP, CABIN_LIGHT, PENDANT, LANTERN], ...options });
+  const cabin = buildHome({
+    name: 'Cabin',
+    isPrimary: false,
+    rooms: { Loft: [buildLight('Cabin light', { on: true })] },
+  });
+  return renderApp({
+    homes: [house, cabin],
+    favoriteServiceIds: [LAMP, CABIN_LIGHT, PENDANT, LANTERN],
+    ...options,
+  });
 }
 
 async function selectCabin(): Promise<void> {
@@ -70,7 +81,9 @@ describe('summary', () => {
 
     await pressByRole('button', 'All lights off');
 
-    const powerValues = [LAMP, PENDANT, CABIN_LIGHT].map((id) => fakes.homeGateway.getValue(`${id}.on`));
+    const powerValues = [LAMP, PENDANT, CABIN_LIGHT].map((id) =>
+      fakes.homeGateway.getValue(`${id}.on`),
+    );
     expect(powerValues).toEqual([false, false, true]);
   });
 });

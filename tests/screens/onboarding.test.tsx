@@ -21,7 +21,9 @@ test('granting access opens the Dashboard', async () => {
 test('a link shows only the blocking card while access is denied', async () => {
   await renderApp({ fixture: 'permission-denied', url: '/rooms' });
 
-  expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Open Settings' })]);
+  expect(screen.getAllByRole('button')).toEqual([
+    screen.getByRole('button', { name: 'Open Settings' }),
+  ]);
   expect(screen.queryByRole('tab')).toBeNull();
 });
 

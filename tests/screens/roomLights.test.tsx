@@ -3,16 +3,28 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ServiceType } from '@/domain/hap/serviceTypes';
 import type { Accessory } from '@/domain/home/types';
 
-import { buildAccessory, buildHome, buildLight, buildOutlet, defineService } from '../../dev/builders';
+import {
+  buildAccessory,
+  buildHome,
+  buildLight,
+  buildOutlet,
+  defineService,
+} from '../../dev/builders';
 import { advanceTime, renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressByRole } from '../support/screenActions';
 
 function renderRoom(accessories: Accessory[], options: RenderAppOptions = {}) {
-  return renderApp({ homes: [buildHome({ rooms: { Lounge: accessories } })], url: '/rooms/lounge', ...options });
+  return renderApp({
+    homes: [buildHome({ rooms: { Lounge: accessories } })],
+    url: '/rooms/lounge',
+    ...options,
+  });
 }
 
 function buildLitDimmers(count: number): Accessory[] {
-  return Array.from({ length: count }, (_, index) => buildLight(`Light ${index}`, { on: true, brightness: 90 }));
+  return Array.from({ length: count }, (_, index) =>
+    buildLight(`Light ${index}`, { on: true, brightness: 90 }),
+  );
 }
 
 async function fireSliderEvent(
@@ -20,16 +32,25 @@ async function fireSliderEvent(
   eventName: 'valueChange' | 'slidingComplete',
   value: number,
 ): Promise<void> {
-  fireEvent(screen.getByTestId(`room-${setting}`, { includeHiddenElements: true }), eventName, value);
+  fireEvent(
+    screen.getByTestId(`room-${setting}`, { includeHiddenElements: true }),
+    eventName,
+    value,
+  );
   await advanceTime();
 }
 
 describe('"All lights off"', () => {
   test('writes to everything that is shown as a light, and to nothing else', async () => {
     const { fakes } = await renderRoom([
-      buildAccessory('Lamp', [defineService('outlet', { on: true }, { associatedType: ServiceType.lightbulb })]),
+      buildAccessory('Lamp', [
+        defineService('outlet', { on: true }, { associatedType: ServiceType.lightbulb }),
+      ]),
       buildOutlet('Fridge', { on: true }),
-      buildAccessory('Fan', [defineService('fanV2', { active: 1 }), defineService('lightbulb', { on: true })]),
+      buildAccessory('Fan', [
+        defineService('fanV2', { active: 1 }),
+        defineService('lightbulb', { on: true }),
+      ]),
     ]);
 
     await pressByRole('button', 'All lights off');
@@ -68,7 +89,9 @@ describe('"All lights off"', () => {
 
     await pressByRole('button', 'Try again');
 
-    expect(fakes.homeGateway.recordedWrites.slice(writeCount)).toEqual([{ characteristicId: 'light-1.lightbulb.on', value: false }]);
+    expect(fakes.homeGateway.recordedWrites.slice(writeCount)).toEqual([
+      { characteristicId: 'light-1.lightbulb.on', value: false },
+    ]);
   });
 
   test('is absent from a room with no light', async () => {
@@ -146,6 +169,8 @@ describe('shared colour temperature', () => {
     await setRoomTo2200Kelvin();
     await advanceTime(5000);
 
-    expect(screen.getByRole('adjustable', { name: 'Colour temperature' })).toHaveAccessibilityValue({ text: '2200 K' });
+    expect(screen.getByRole('adjustable', { name: 'Colour temperature' })).toHaveAccessibilityValue(
+      { text: '2200 K' },
+    );
   });
 });

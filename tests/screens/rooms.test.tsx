@@ -25,7 +25,9 @@ async function renameRoom(name: string): Promise<void> {
 test('a room shows its accessory and lights-on counts', async () => {
   await renderRooms('/rooms');
 
-  expect(screen.getByRole('button', { name: 'Garage, 3 accessories · 1 light on' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Garage, 3 accessories · 1 light on' }),
+  ).toBeOnTheScreen();
 });
 
 test('a home with no rooms says how to add one', async () => {

@@ -13,5 +13,7 @@ export async function pressByRole(role: string, name: string | RegExp): Promise<
 
 /** The service ids of the tiles on screen, in reading order. */
 export function getTileServiceIds(): string[] {
-  return screen.queryAllByTestId(/^tile-/).map(({ props }) => String(props.testID).replace('tile-', ''));
+  return screen
+    .queryAllByTestId(/^tile-/)
+    .map(({ props }) => String(props.testID).replace('tile-', ''));
 }

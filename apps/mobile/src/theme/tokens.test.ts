@@ -24,13 +24,20 @@ describe.each(Object.entries(palettes))('the %s palette', (_scheme, colors) => {
   const grounds = [colors.background, colors.surface];
   const tints = TONES.map((tone) => colors[tone].tint);
 
-  test.each(['textPrimary', 'textSecondary'] as const)('%s is legible on every ground and tint', (token) => {
-    expect(getLowestContrast(colors[token], [...grounds, ...tints])).toBeGreaterThanOrEqual(WCAG_AA_TEXT_RATIO);
-  });
+  test.each(['textPrimary', 'textSecondary'] as const)(
+    '%s is legible on every ground and tint',
+    (token) => {
+      expect(getLowestContrast(colors[token], [...grounds, ...tints])).toBeGreaterThanOrEqual(
+        WCAG_AA_TEXT_RATIO,
+      );
+    },
+  );
 
   test.each(TONES)('%s text is legible on its tint and on every ground', (tone) => {
     const { onTint, tint } = colors[tone];
-    expect(getLowestContrast(onTint, [tint, ...grounds])).toBeGreaterThanOrEqual(WCAG_AA_TEXT_RATIO);
+    expect(getLowestContrast(onTint, [tint, ...grounds])).toBeGreaterThanOrEqual(
+      WCAG_AA_TEXT_RATIO,
+    );
   });
 
   test.each(TONES)('text is legible on solid %s', (tone) => {
@@ -39,6 +46,8 @@ describe.each(Object.entries(palettes))('the %s palette', (_scheme, colors) => {
   });
 
   test('the outline of an input is visible on every ground', () => {
-    expect(getLowestContrast(colors.outline, grounds)).toBeGreaterThanOrEqual(WCAG_AA_GRAPHIC_RATIO);
+    expect(getLowestContrast(colors.outline, grounds)).toBeGreaterThanOrEqual(
+      WCAG_AA_GRAPHIC_RATIO,
+    );
   });
 });

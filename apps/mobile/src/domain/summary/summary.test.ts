@@ -2,7 +2,13 @@ import { DoorState, LockState } from '@/domain/hap/enumValues';
 import { createHomeIndex } from '@/domain/home/HomeIndex';
 import type { Accessory } from '@/domain/home/types';
 
-import { buildGarageDoor, buildHome, buildLight, buildLock, buildSensor } from '../../../../../dev/builders';
+import {
+  buildGarageDoor,
+  buildHome,
+  buildLight,
+  buildLock,
+  buildSensor,
+} from '../../../../../dev/builders';
 import { createValueSource, indexAccessories } from '../../../../../tests/support/indexAccessories';
 import { getActiveAlarms, getAlarmSensors } from './alarms';
 import { summarizeDoors } from './doors';
@@ -23,7 +29,10 @@ function createRoom(...accessories: Accessory[]) {
 
 describe('lights', () => {
   test('a light that does not respond is not counted as on', () => {
-    const { controls, values } = createRoom(buildLight('A', { on: true }), buildLight('B', { on: true }, UNREACHABLE));
+    const { controls, values } = createRoom(
+      buildLight('A', { on: true }),
+      buildLight('B', { on: true }, UNREACHABLE),
+    );
 
     expect(getLitLights(controls, values).map(({ name }) => name)).toEqual(['A']);
   });
@@ -39,7 +48,10 @@ describe('lights', () => {
   });
 
   test('the mean brightness covers every light when all are off', () => {
-    const { controls, values } = createRoom(buildLight('A', { brightness: 20 }), buildLight('B', { brightness: 100 }));
+    const { controls, values } = createRoom(
+      buildLight('A', { brightness: 20 }),
+      buildLight('B', { brightness: 100 }),
+    );
 
     expect(getMeanSetting(controls, 'brightness', values)).toBe(60);
   });
@@ -54,7 +66,9 @@ describe('lights', () => {
   });
 
   test('a declared minimum of 0 mired gives a finite kelvin range', () => {
-    const { controls } = createRoom(buildLight('A', { colorTemperature: { value: 300, min: 0, max: 500 } }));
+    const { controls } = createRoom(
+      buildLight('A', { colorTemperature: { value: 300, min: 0, max: 500 } }),
+    );
 
     expect(getSharedKelvinRange(controls)?.max).toBe(10_000);
   });
@@ -70,11 +84,16 @@ describe('doors', () => {
   test('a jammed lock is counted apart from unlocked ones', () => {
     const { controls, values } = createRoom(buildLock('A', { lockCurrentState: LockState.jammed }));
 
-    expect(summarizeDoors(controls, [], values)).toMatchObject({ jammedLockCount: 1, unlockedLockCount: 0 });
+    expect(summarizeDoors(controls, [], values)).toMatchObject({
+      jammedLockCount: 1,
+      unlockedLockCount: 0,
+    });
   });
 
   test('a garage door that stopped part-way counts as open', () => {
-    const { controls, values } = createRoom(buildGarageDoor('A', { currentDoorState: DoorState.stopped }));
+    const { controls, values } = createRoom(
+      buildGarageDoor('A', { currentDoorState: DoorState.stopped }),
+    );
 
     expect(summarizeDoors([], controls, values).openGarageDoorCount).toBe(1);
   });
@@ -94,15 +113,25 @@ describe('readings', () => {
     { roomName: 'Back Garden', sensorName: 'Sensor', isExpected: false },
     { roomName: 'Kitchen', sensorName: 'Fridge sensor', isExpected: false },
     { roomName: 'Lounge', sensorName: 'Polished sensor', isExpected: true },
-  ])('$sensorName in $roomName is in the living space: $isExpected', ({ roomName, sensorName, isExpected }) => {
-    const home = buildHome({ rooms: { [roomName]: [buildSensor(sensorName, 'temperatureSensor')] } });
-    const index = createHomeIndex([home]);
+  ])(
+    '$sensorName in $roomName is in the living space: $isExpected',
+    ({ roomName, sensorName, isExpected }) => {
+      const home = buildHome({
+        rooms: { [roomName]: [buildSensor(sensorName, 'temperatureSensor')] },
+      });
+      const index = createHomeIndex([home]);
 
-    expect(home.accessories.every((accessory) => isInLivingSpace(index, accessory))).toBe(isExpected);
-  });
+      expect(home.accessories.every((accessory) => isInLivingSpace(index, accessory))).toBe(
+        isExpected,
+      );
+    },
+  );
 
   test('an alarm stays active when its sensor stops responding', () => {
-    const { sensors, values } = createRoom({ ...buildSensor('A', 'smokeSensor', { smokeDetected: 1 }), ...UNREACHABLE });
+    const { sensors, values } = createRoom({
+      ...buildSensor('A', 'smokeSensor', { smokeDetected: 1 }),
+      ...UNREACHABLE,
+    });
 
     expect(getActiveAlarms(getAlarmSensors(sensors), values)).toHaveLength(1);
   });

@@ -36,7 +36,7 @@ function LargeTitle({
 }: Pick<ScreenHeaderProps, 'title' | 'onTitlePress'>): ReactElement {
   const styles = useScreenStyles();
   const { colors } = useAppTheme();
-  const text = (
+  const text = title !== '' && (
     <AppText
       role="heading"
       variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
@@ -62,6 +62,23 @@ function LargeTitle({
   );
 }
 
+function CenteredTitle({ title }: { title: string }): ReactElement {
+  const styles = useScreenStyles();
+
+  return (
+    <AppText
+      role="heading"
+      variant="label"
+      align="center"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.6}
+      style={styles.centeredTitle}
+    >
+      {title}
+    </AppText>
+  );
+}
+
 export function ScreenHeader({
   title,
   variant = 'pushed',
@@ -75,34 +92,22 @@ export function ScreenHeader({
   const { isWide } = useWindowLayout();
   // The leading side takes the width of the actions, which centers the title between the two.
   const { width: actionsWidth, onLayout: onActionsLayout } = useContainerWidth();
+  const hasLargeTitle = variant === 'root' || (variant === 'detail' && isWide);
 
-  if (variant === 'root' || (variant === 'detail' && isWide)) {
-    return (
-      <View style={styles.header}>
-        <LargeTitle title={title} onTitlePress={onTitlePress} />
-        <View style={styles.actions}>{actions}</View>
-      </View>
-    );
-  }
-
+  // `actions` keep their position in the tree for every variant, so their state survives a resize.
   return (
     <View style={styles.header}>
-      <View style={[styles.side, styles.leading, { width: actionsWidth }]}>
-        {variant !== 'modal' && (
-          <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? goBack} />
-        )}
-      </View>
-      {title !== '' && (
-        <AppText
-          role="heading"
-          variant="label"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.6}
-          style={styles.centeredTitle}
-        >
-          {title}
-        </AppText>
+      {hasLargeTitle ? (
+        <LargeTitle title={title} onTitlePress={onTitlePress} />
+      ) : (
+        <>
+          <View style={[styles.side, styles.leading, { width: actionsWidth }]}>
+            {variant !== 'modal' && (
+              <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? goBack} />
+            )}
+          </View>
+          {title !== '' && <CenteredTitle title={title} />}
+        </>
       )}
       <View onLayout={onActionsLayout} style={[styles.side, styles.actions]}>
         {actions}

@@ -100,7 +100,9 @@ export function HomeOverview({ home, favoriteControls, onEdit }: HomeOverviewPro
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={isWide && favoriteControls.length > 0 ? <RoomGrid rooms={home.rooms} /> : null}
+        ListFooterComponent={
+          isWide && favoriteControls.length > 0 ? <RoomGrid rooms={home.rooms} /> : null
+        }
       />
       <HomePickerSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
     </>

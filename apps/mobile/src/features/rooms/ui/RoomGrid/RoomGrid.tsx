@@ -23,11 +23,18 @@ export function RoomGrid({ rooms }: { rooms: Room[] }): ReactElement {
 
   return (
     <View onLayout={onLayout} style={styles.grid}>
-      <SectionHeader title={t('rooms.title')} action={rooms.length > MAX_ROOM_COUNT ? showAllAction : undefined} />
+      <SectionHeader
+        title={t('rooms.title')}
+        action={rooms.length > MAX_ROOM_COUNT ? showAllAction : undefined}
+      />
       {splitIntoRows(rooms.slice(0, MAX_ROOM_COUNT), columnCount).map((rowRooms, rowIndex) => (
         <TileRow key={rowIndex} columnCount={columnCount}>
           {rowRooms.map((room) => (
-            <RoomRow key={room.id} room={room} onPress={() => router.navigate(getRoomHref(room.id))} />
+            <RoomRow
+              key={room.id}
+              room={room}
+              onPress={() => router.navigate(getRoomHref(room.id))}
+            />
           ))}
         </TileRow>
       ))}

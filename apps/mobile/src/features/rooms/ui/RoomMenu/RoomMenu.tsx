@@ -38,8 +38,7 @@ export function RoomMenu({ room }: { room: Room }): ReactElement {
     label: t('rooms.menu.saveAsScene'),
     subtitle: t('rooms.menu.saveAsSceneHint'),
     isDisabled: !isAdministrator,
-    onPress: () =>
-      router.push({ pathname: '/scenes/new', params: { roomId: room.id } }),
+    onPress: () => router.push({ pathname: '/scenes/new', params: { roomId: room.id } }),
   };
   const hasSceneTargets = controls.some((control) => control.kind !== 'sensor');
 

@@ -38,7 +38,12 @@ export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): Reac
       initialNumToRender={14}
       keyExtractor={(room) => room.id}
       renderItem={({ item: room }) => (
-        <RoomRow room={room} isCompact={isWide} onPress={() => openDetail(getRoomHref(room.id))} isSelected={room.id === selectedRoomId} />
+        <RoomRow
+          room={room}
+          isCompact={isWide}
+          onPress={() => openDetail(getRoomHref(room.id))}
+          isSelected={room.id === selectedRoomId}
+        />
       )}
       ListEmptyComponent={isWide ? null : <NoRoomsState />}
     />

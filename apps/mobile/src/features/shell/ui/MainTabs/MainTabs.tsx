@@ -50,7 +50,11 @@ export function MainTabs(): ReactElement {
         tabBar={(props) => <TabNavigation {...props} />}
       >
         {TABS.map((tab) => (
-          <Tabs.Screen key={tab.key} name={getTabRouteName(tab)} initialParams={ANCHORED_STACK_PARAMS} />
+          <Tabs.Screen
+            key={tab.key}
+            name={getTabRouteName(tab)}
+            initialParams={ANCHORED_STACK_PARAMS}
+          />
         ))}
       </Tabs>
     </TabBarHeightContext>
