@@ -28,7 +28,7 @@ export function PaywallIntroduction({ isSubscriber }: { isSubscriber: boolean })
       <AppText role="heading" variant={hasRoomForMark ? 'title' : 'heading'} align="center">
         {t(isSubscriber ? 'billing.paywall.subscriberTitle' : 'billing.paywall.title')}
       </AppText>
-      <AppText tone="secondary" align="center">
+      <AppText tone="secondary" align="center" style={styles.message}>
         {isSubscriber ? t('billing.paywall.subscriberMessage') : freePlanMessage}
       </AppText>
     </View>

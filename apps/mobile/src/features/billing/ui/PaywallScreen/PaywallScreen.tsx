@@ -41,7 +41,7 @@ export function PaywallScreen(): ReactElement {
   }, [shouldClose]);
 
   return (
-    <ScrollScreen variant="modal" title="">
+    <ScrollScreen variant="modal" title="" isFullWidth>
       {initialPlan === 'lifetime' ? (
         <EmptyState
           title={t('billing.paywall.lifetimeTitle')}

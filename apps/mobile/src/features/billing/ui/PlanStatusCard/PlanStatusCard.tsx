@@ -18,9 +18,9 @@ export function PlanStatusCard({ entitlement }: { entitlement: Entitlement }): R
   const isPro = entitlement.tier === 'pro';
 
   return (
-    <Card>
+    <Card tone="accent">
       <View style={styles.summary}>
-        <HouseMark size={72} isLit={isPro} />
+        <HouseMark size={72} />
         <View style={styles.text}>
           <AppText role="heading" variant="heading">
             {t(isPro ? 'billing.status.proTitle' : 'billing.status.freeTitle')}
