@@ -3,7 +3,7 @@ export const settings = {
   home: {
     title: 'Home',
     health: 'Home health',
-    healthy: 'Nothing needs attention',
+    attention_zero: 'Nothing needs attention',
     attention_one: '{{count}} thing needs attention',
     attention_other: '{{count}} things need attention',
   },

@@ -7,6 +7,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { ScrollScreen } from '@/ui/Screen';
 
 import { AboutSection } from '../AboutSection';
+import { HealthSection } from '../HealthSection';
 import { TemperatureSetting } from '../TemperatureSetting';
 import { styles } from './SettingsOverview.styles';
 
@@ -21,6 +22,7 @@ export function SettingsOverview(): ReactElement {
       <View style={hasTwoColumns ? styles.columns : styles.stack}>
         <View style={columnStyle}>
           <PlanSettings />
+          <HealthSection />
           <TemperatureSetting />
         </View>
         <View style={columnStyle}>

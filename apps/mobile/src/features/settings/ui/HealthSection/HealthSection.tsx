@@ -1,0 +1,25 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAttentionCount } from '@/features/health';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+
+export function HealthSection(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const attentionCount = useAttentionCount();
+
+  return (
+    <RowGroup title={t('settings.home.title')}>
+      <ListRow
+        icon="heart-pulse"
+        iconTone={attentionCount > 0 ? 'lighting' : 'success'}
+        title={t('settings.home.health')}
+        subtitle={t('settings.home.attention', { count: attentionCount })}
+        onPress={() => router.push('/health')}
+      />
+    </RowGroup>
+  );
+}
