@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BackupSettings } from '@/features/backup';
 import { PlanSettings } from '@/features/billing';
+import { RetentionSetting } from '@/features/sensors';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { ScrollScreen } from '@/ui/Screen';
 
@@ -26,6 +28,8 @@ export function SettingsOverview(): ReactElement {
           <TemperatureSetting />
         </View>
         <View style={columnStyle}>
+          <RetentionSetting />
+          <BackupSettings />
           <AboutSection />
         </View>
       </View>
