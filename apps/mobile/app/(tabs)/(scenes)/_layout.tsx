@@ -1,3 +1,3 @@
-export { TabStack as default } from '@/ui/TabStack';
+export { SceneTabLayout as default } from '@/features/scenes';
 
 export const unstable_settings = { anchor: 'scenes/index' };

@@ -4,6 +4,8 @@ import type { Schedule } from '@/domain/home/types';
 
 /** ISO weekdays, Monday first. */
 export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+export const WEEKDAYS = [1, 2, 3, 4, 5];
+export const WEEKEND = [6, 7];
 
 export const scheduleSchema = v.object({
   time: v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),

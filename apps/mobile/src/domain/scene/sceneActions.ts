@@ -1,7 +1,12 @@
-import { captureSceneActions } from '@/domain/control/controlRules';
+import {
+  captureSceneActions,
+  createRoleWrite,
+  getToggleWrite,
+} from '@/domain/control/controlRules';
 import type { Control } from '@/domain/control/types';
 import type { HomeIndex } from '@/domain/home/HomeIndex';
 import type { Scene, SceneAction } from '@/domain/home/types';
+import { getEnumValues } from '@/domain/value/valueRange';
 import type { ValueSource } from '@/domain/value/ValueSource';
 import { convertActionsToWrites } from '@/domain/write/outcomes';
 import { findSensitiveActions } from '@/domain/write/sensitiveActions';
@@ -101,4 +106,19 @@ export function captureRoomActions(
     .map((control) => captureSceneActions(control, values))
     .filter((actions) => findSensitiveActions(index, convertActionsToWrites(actions)).length === 0)
     .flat();
+}
+
+/**
+ * The actions that a control starts with in the editor: its current state or, when that is
+ * unknown, off, locked or closed. Empty for a control that a scene cannot set.
+ */
+export function createInitialActions(control: Control, values: ValueSource): SceneAction[] {
+  const capturedActions = captureSceneActions(control, values);
+  if (capturedActions.length > 0) return capturedActions;
+  // A kind with no toggle starts in the first mode that the accessory accepts.
+  const role = control.characteristics.mode ? 'mode' : 'target';
+  const characteristic = control.characteristics[role];
+  const [firstMode = 0] = (characteristic && getEnumValues(characteristic)) ?? [];
+  const write = getToggleWrite(control, false) ?? createRoleWrite(control, role, firstMode);
+  return write ? [{ characteristicId: write.characteristicId, targetValue: write.value }] : [];
 }

@@ -1,7 +1,12 @@
 import type { Control } from '@/domain/control/types';
 import { LockState } from '@/domain/hap/enumValues';
 import { locateCharacteristic, type HomeIndex } from '@/domain/home/HomeIndex';
-import type { Characteristic, SceneAction, TargetValue } from '@/domain/home/types';
+import type {
+  Characteristic,
+  CharacteristicWrite,
+  SceneAction,
+  TargetValue,
+} from '@/domain/home/types';
 import { isValueMatch } from '@/domain/value/isValueMatch';
 import { isReadable } from '@/domain/value/permissions';
 import { readBoolean, readNumber, type ValueSource } from '@/domain/value/ValueSource';
@@ -45,6 +50,10 @@ export function resolveSceneTargets(index: HomeIndex, actions: SceneAction[]): S
   return targets.filter(
     (target) => isPowerTarget(target) || !switchedOffControls.has(target.control),
   );
+}
+
+export function convertTargetToWrite({ characteristic, value }: SceneTarget): CharacteristicWrite {
+  return { characteristicId: characteristic.id, value };
 }
 
 export function isTargetAccepted(target: SceneTarget, values: ValueSource): boolean {

@@ -1,1 +1,97 @@
-export const automations = {} as const;
+export const automations = {
+  title: 'Automation',
+  add: 'New automation',
+  label: '{{time}} · {{action}}',
+  on: 'On',
+  off: 'Off',
+  nextRun: {
+    today: 'Today, {{time}}',
+    tomorrow: 'Tomorrow, {{time}}',
+    thisWeek: '{{day}}, {{time}}',
+    nextWeek: 'Next {{day}}, {{time}}',
+  },
+  days: { daily: 'Every day', weekdays: 'Weekdays', weekends: 'Weekends' },
+  actions: {
+    none: 'Nothing to run',
+    scene: 'Run {{name}}',
+    control: '{{name}}: {{targets}}',
+    accessories_one: 'Set {{count}} accessory',
+    accessories_other: 'Set {{count}} accessories',
+    unsupported: 'Actions from another app',
+    light: { active: 'Turn on {{count}} lights', inactive: 'Turn off {{count}} lights' },
+    blind: { active: 'Open {{count}} blinds', inactive: 'Close {{count}} blinds' },
+    lock: { active: 'Unlock {{count}} locks', inactive: 'Lock {{count}} locks' },
+  },
+  triggers: {
+    accessory: 'When an accessory changes',
+    other: 'On a rule from another app',
+    presence: 'When people arrive or leave',
+    sun: 'At sunrise or sunset',
+    timer: 'On a timer',
+  },
+  madeElsewhere: 'Made in another app',
+  blocked: {
+    hubDisconnected: 'Will not run: the home hub is not responding',
+    noActions: 'Will not run: it has no scene or accessories',
+    noCompatibleHub: 'Will not run: the home hub needs an update',
+    noHub: 'Will not run: this home has no hub',
+    noLocationAccess: 'Will not run: the Home app has no access to your location',
+  },
+  hub: {
+    noHub: {
+      title: 'Automations need a home hub',
+      message:
+        'They run on a HomePod or an Apple TV, not on this device. Add one in the Home app to start them.',
+    },
+    hubDisconnected: {
+      title: 'Your home hub is not responding',
+      message: 'Automations will not run until it is back. Check its power and its network.',
+    },
+  },
+  empty: {
+    title: 'No automations yet',
+    message: 'Run a scene or set accessories at a time you choose, even while you are out.',
+    memberMessage: 'Automations appear here once someone who manages this home creates them.',
+    action: 'Create an automation',
+    caption: 'Your automations will be listed here.',
+  },
+  missing: {
+    title: 'This automation is no longer here',
+    message: 'It may have been deleted in another app.',
+    action: 'Go back',
+  },
+  readOnly: 'Only someone who manages this home can change automations.',
+  needsPro: 'The free plan controls one accessory. Saving this automation needs Pro.',
+  detail: {
+    edit: 'Edit automation',
+    whatItDoes: 'What it does',
+    madeElsewhere:
+      'This automation uses options that Porchlight does not have. Change it in the app that made it.',
+  },
+  deletion: {
+    action: 'Delete automation',
+    title: 'Delete this automation?',
+    message: '{{label}} will be removed for everyone in this home.',
+    done: 'Automation deleted',
+  },
+  editor: {
+    newTitle: 'New automation',
+    editTitle: 'Edit automation',
+    time: 'Time',
+    repeat: 'Repeat',
+    chosenDays: 'Chosen days',
+    weekdays: 'Days of the week',
+    nextRun: 'Next run: {{date}}',
+    daysHint: 'Pick the days on which it runs.',
+    noDays: 'Choose at least one day.',
+    action: 'Action',
+    runScene: 'Run a scene',
+    setAccessories: 'Set accessories',
+    chooseScene: 'Choose a scene',
+
+    noScene: 'Choose the scene to run.',
+    noTargets: 'Add at least one accessory.',
+    save: 'Save automation',
+    saved: 'Automation saved',
+  },
+} as const;

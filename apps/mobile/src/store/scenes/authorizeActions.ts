@@ -6,11 +6,16 @@ import type {
   WriteAuthorization,
 } from '@/store/control/createWriteAuthorizer';
 import type { CoreStores } from '@/store/createCoreStores';
-import type { EditResult } from '@/store/home/createHomeEditStore';
+import type { EditError, EditResult } from '@/store/home/createHomeEditStore';
 
 /** `blocked` (the paywall is showing) and `declined` need no error message. */
 export type AuthorizedEditResult<Value = void> =
   EditResult<Value> | { isSaved: false; reason: 'blocked' | 'declined' };
+
+export function getReportableError(result: AuthorizedEditResult<unknown>): EditError | null {
+  if (result.isSaved || result.reason === 'blocked' || result.reason === 'declined') return null;
+  return result.reason;
+}
 
 /** An action that the app cannot inspect could touch any accessory, so it needs the Pro tier. */
 export async function authorizeActions(

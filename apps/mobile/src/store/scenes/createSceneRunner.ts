@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { groupBy } from '@/domain/collection/groupBy';
-import type { CharacteristicWrite, Scene } from '@/domain/home/types';
+import type { Scene } from '@/domain/home/types';
 import {
   getFailedOutcomes,
   mergeRetryOutcomes,
@@ -9,6 +9,7 @@ import {
   type SceneReport,
 } from '@/domain/scene/sceneReport';
 import {
+  convertTargetToWrite,
   getMechanicalFault,
   resolveSceneTargets,
   type SceneTarget,
@@ -38,10 +39,6 @@ export interface SceneRunner {
   runScene: (sceneId: string) => Promise<SceneRunResult>;
   /** Writes the targets of the failed accessories again, and resolves with the updated report. */
   retryFailures: (report: SceneReport) => Promise<SceneReport>;
-}
-
-function convertTargetToWrite({ characteristic, value }: SceneTarget): CharacteristicWrite {
-  return { characteristicId: characteristic.id, value };
 }
 
 /** An accessory that gave no answer or reported a fault can still have received its write. */

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { ScrollScreen } from '@/ui/Screen';
-
-export default function ScenesIndexRoute(): ReactElement {
-  const { t } = useTranslation();
-
-  return <ScrollScreen variant="root" title={t('shell.tabs.scenes')} />;
-}
+export { SceneIndexScreen as default } from '@/features/scenes';

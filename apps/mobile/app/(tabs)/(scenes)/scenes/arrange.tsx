@@ -1,0 +1,1 @@
+export { SceneArrangeScreen as default } from '@/features/scenes';

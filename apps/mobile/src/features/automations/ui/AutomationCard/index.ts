@@ -1,0 +1,1 @@
+export { AutomationCard } from './AutomationCard';

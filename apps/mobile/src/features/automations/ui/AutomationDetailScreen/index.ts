@@ -1,0 +1,1 @@
+export { AutomationDetailScreen } from './AutomationDetailScreen';

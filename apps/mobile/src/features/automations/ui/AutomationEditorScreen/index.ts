@@ -1,0 +1,1 @@
+export { AutomationEditorScreen } from './AutomationEditorScreen';

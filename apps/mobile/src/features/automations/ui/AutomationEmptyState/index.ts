@@ -1,0 +1,1 @@
+export { AutomationEmptyState } from './AutomationEmptyState';

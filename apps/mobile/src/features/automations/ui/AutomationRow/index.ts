@@ -1,0 +1,1 @@
+export { AutomationRow } from './AutomationRow';

@@ -1,0 +1,1 @@
+export { DeleteAutomationRow } from './DeleteAutomationRow';

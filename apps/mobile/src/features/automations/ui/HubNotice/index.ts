@@ -1,0 +1,1 @@
+export { HubNotice } from './HubNotice';

@@ -1,0 +1,1 @@
+export { MissingAutomationScreen } from './MissingAutomationScreen';

@@ -1,0 +1,1 @@
+export { FolderNameSheet } from './FolderNameSheet';

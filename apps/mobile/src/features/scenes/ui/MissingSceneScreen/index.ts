@@ -1,0 +1,1 @@
+export { MissingSceneScreen } from './MissingSceneScreen';

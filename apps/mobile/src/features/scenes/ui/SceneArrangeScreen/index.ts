@@ -1,0 +1,1 @@
+export { SceneArrangeScreen } from './SceneArrangeScreen';

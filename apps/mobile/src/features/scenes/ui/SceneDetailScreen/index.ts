@@ -1,0 +1,1 @@
+export { SceneDetailScreen } from './SceneDetailScreen';

@@ -1,0 +1,1 @@
+export { SceneEditorScreen } from './SceneEditorScreen';

@@ -1,0 +1,1 @@
+export { SceneEmptyState } from './SceneEmptyState';

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  heading: { paddingBottom: spacing.sm },
+  laterHeading: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,1 @@
+export { SceneGrid } from './SceneGrid';

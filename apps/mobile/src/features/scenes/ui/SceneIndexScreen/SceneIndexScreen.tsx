@@ -1,0 +1,37 @@
+import { use, type ReactElement } from 'react';
+
+import { sortAutomations } from '@/domain/automation/automationRules';
+import { AutomationDetailScreen, AutomationEmptyState } from '@/features/automations';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useSelectedHome } from '@/store/hooks';
+import { useVisibleScenes } from '@/store/scenes/hooks';
+import { ScrollScreen } from '@/ui/Screen';
+
+import { SegmentContext } from '../../lib/SegmentContext';
+import { SceneDetailScreen } from '../SceneDetailScreen';
+import { SceneEmptyState } from '../SceneEmptyState';
+import { SceneListPane } from '../SceneListPane';
+
+/** The list on a phone. In a split view, the detail of the list's first item. */
+export function SceneIndexScreen(): ReactElement {
+  const { isWide } = useWindowLayout();
+  const { segment } = use(SegmentContext);
+  const home = useSelectedHome();
+  const [firstScene] = useVisibleScenes(home?.id ?? '');
+  if (!isWide || !home) return <SceneListPane />;
+
+  const [firstAutomation] = sortAutomations(home.automations);
+  if (segment === 'scenes' && firstScene) return <SceneDetailScreen sceneId={firstScene.id} />;
+  if (segment === 'automations' && firstAutomation) {
+    return <AutomationDetailScreen automationId={firstAutomation.id} />;
+  }
+  return (
+    <ScrollScreen variant="root" title="">
+      {segment === 'scenes' ? (
+        <SceneEmptyState home={home} />
+      ) : (
+        <AutomationEmptyState home={home} />
+      )}
+    </ScrollScreen>
+  );
+}

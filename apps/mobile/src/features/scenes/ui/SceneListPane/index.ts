@@ -1,0 +1,1 @@
+export { SceneListPane } from './SceneListPane';

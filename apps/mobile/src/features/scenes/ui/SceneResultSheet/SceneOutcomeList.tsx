@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SceneOutcome, SceneOutcomeStatus } from '@/domain/scene/sceneReport';
+import { formatAccessoryName, getControlIcon } from '@/features/controls';
+import { useHomeIndex } from '@/store/hooks';
+import type { Tone } from '@/theme';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+
+const STATUS_TONES: Record<SceneOutcomeStatus, Tone> = {
+  reached: 'success',
+  notReached: 'danger',
+  noResponse: 'neutral',
+  jammed: 'danger',
+  obstructed: 'danger',
+};
+
+/** The failures, then one row that expands into the accessories that are done. */
+export function SceneOutcomeList({ outcomes }: { outcomes: SceneOutcome[] }): ReactElement {
+  const { t } = useTranslation();
+  const index = useHomeIndex();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const failures = outcomes.filter(({ status }) => status !== 'reached');
+  const successes = outcomes.filter(({ status }) => status === 'reached');
+
+  return (
+    <RowGroup>
+      {(isExpanded ? [...failures, ...successes] : failures).map(({ accessoryId, status }) => {
+        const [control] = index.controlsByAccessoryId.get(accessoryId) ?? [];
+        const icon = control ? getControlIcon(control) : 'devices';
+        return (
+          <ListRow
+            key={accessoryId}
+            title={formatAccessoryName(accessoryId, index, t)}
+            subtitle={t(`scenes.result.statuses.${status}`)}
+            icon={status === 'jammed' ? 'lock-alert-outline' : icon}
+            iconTone={STATUS_TONES[status]}
+          />
+        );
+      })}
+      {!isExpanded && successes.length > 0 && (
+        <ListRow
+          title={t('scenes.result.reached', { count: successes.length })}
+          icon="check"
+          iconTone="success"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </RowGroup>
+  );
+}

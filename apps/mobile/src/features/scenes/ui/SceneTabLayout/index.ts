@@ -1,0 +1,1 @@
+export { SceneTabLayout } from './SceneTabLayout';

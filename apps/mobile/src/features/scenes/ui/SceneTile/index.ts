@@ -1,0 +1,1 @@
+export { SceneTile } from './SceneTile';

@@ -1,0 +1,4 @@
+export { formatActionCount } from './lib/formatActionCount';
+export { ProNotice } from './ui/ProNotice';
+export { TargetList } from './ui/TargetList';
+export { TargetListEditor } from './ui/TargetListEditor';
