@@ -24,8 +24,7 @@ export async function authorizeActions(
   subject: ConfirmationSubject,
 ): Promise<WriteAuthorization> {
   if (unsupportedActionCount > 0 && entitlement.record.getValue().tier !== 'pro') {
-    control.answerPrompt(false);
-    control.state.setState({ prompt: { type: 'paywall' } });
+    control.showPaywall();
     return { status: 'blocked' };
   }
   return control.authorizeWrites(convertActionsToWrites(actions), subject);

@@ -1,4 +1,5 @@
-import { use, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { use, useEffect, type ReactElement } from 'react';
 
 import { sortAutomations } from '@/domain/automation/automationRules';
 import { AutomationDetailScreen, AutomationEmptyState } from '@/features/automations';
@@ -12,12 +13,26 @@ import { SceneDetailScreen } from '../SceneDetailScreen';
 import { SceneEmptyState } from '../SceneEmptyState';
 import { SceneListPane } from '../SceneListPane';
 
+interface SceneIndexScreenProps {
+  /** The segment that a link asks for. */
+  requestedSegment?: string;
+}
+
 /** The list on a phone. In a split view, the detail of the list's first item. */
-export function SceneIndexScreen(): ReactElement {
+export function SceneIndexScreen({ requestedSegment }: SceneIndexScreenProps): ReactElement {
+  const navigation = useNavigation<{ setParams: (params: { segment: undefined }) => void }>();
   const { isWide } = useWindowLayout();
-  const { segment } = use(SegmentContext);
+  const { segment, setSegment } = use(SegmentContext);
   const home = useSelectedHome();
   const [firstScene] = useVisibleScenes(home?.id ?? '');
+
+  useEffect(() => {
+    if (requestedSegment !== 'scenes' && requestedSegment !== 'automations') return;
+    setSegment(requestedSegment);
+    // Clearing the parameter lets the same link work again after the user changes segment.
+    navigation.setParams({ segment: undefined });
+  }, [navigation, requestedSegment, setSegment]);
+
   if (!isWide || !home) return <SceneListPane />;
 
   const [firstAutomation] = sortAutomations(home.automations);

@@ -1,0 +1,221 @@
+import { LockState } from '@/domain/hap/enumValues';
+
+import { buildBlind, buildLight, buildScene } from '../../../../../dev/builders';
+import {
+  BLIND,
+  LAMP,
+  LAMP_BRIGHTNESS,
+  LAMP_HUE,
+  LOCK,
+  PENDANT,
+  startSceneStores,
+} from '../../../../../tests/support/startSceneStores';
+
+let stores, gateway;
+
+const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
+
+async function startWithScene(targets, { sceneOverrides = {}, ...options } = {}) {
+  const scenes = [
+    buildScene('Night', targets, sceneOverrides),
+    buildScene('Dark', { [LAMP]: false }),
+  ];
+  const app = await startSceneStores({ scenes, ...options });
+  ({ stores } = app);
+  gateway = app.fakes.homeGateway;
+}
+
+/** The value of `request` if it settles within `durationMs`, and otherwise undefined. */
+async function settleWithin(request, durationMs = 10_000) {
+  let result;
+  void request.then((value) => (result = value));
+  await advanceTime(durationMs);
+  return result;
+}
+
+const runNight = (durationMs?) => settleWithin(stores.scenes.runScene('night'), durationMs);
+const getStatuses = ({ outcomes }) =>
+  Object.fromEntries(outcomes.map(({ accessoryId, status }) => [accessoryId, status]));
+
+describe('a scene run', () => {
+  it('reports lights as soon as they have been read back', async () => {
+    await startWithScene({ [LAMP]: true, [PENDANT]: true });
+    const { report } = await runNight(0);
+    expect(getStatuses(report)).toEqual({ lamp: 'reached', pendant: 'reached' });
+  });
+
+  it('updates the live values, which the platform does not echo', async () => {
+    await startWithScene({ [LAMP]: true });
+    await runNight();
+    expect(stores.values.live.getValue(LAMP)).toBe(true);
+  });
+
+  it('counts hue 0 and brightness 49 as having reached 359 and 50', async () => {
+    await startWithScene({ [LAMP_HUE]: 359, [LAMP_BRIGHTNESS]: 50 });
+    gateway.setFault('lamp', { kind: 'refuse' });
+    gateway.setValue(LAMP_HUE, 0);
+    gateway.setValue(LAMP_BRIGHTNESS, 49);
+    expect(getStatuses((await runNight()).report)).toEqual({ lamp: 'reached' });
+  });
+
+  it('waits for a bulb that is still fading', async () => {
+    await startWithScene({ [LAMP_BRIGHTNESS]: 80 });
+    gateway.setFault('lamp', { kind: 'refuse' });
+    setTimeout(() => gateway.setValue(LAMP_BRIGHTNESS, 80), 900);
+    expect(getStatuses((await runNight()).report)).toEqual({ lamp: 'reached' });
+  });
+
+  it.each([
+    ['refuse', 'notReached'],
+    ['unreachable', 'noResponse'],
+    ['hang', 'noResponse'],
+  ])('reports only the accessory with the fault "%s" as %s', async (kind, expectedStatus) => {
+    await startWithScene({ [LAMP]: true, [PENDANT]: true });
+    gateway.setFault('lamp', { kind });
+    const { report } = await runNight();
+    expect(getStatuses(report)).toEqual({ lamp: expectedStatus, pendant: 'reached' });
+  });
+
+  it('counts a slow accessory that answers within the timeout', async () => {
+    await startWithScene({ [LAMP]: true });
+    gateway.setFault('lamp', { kind: 'delay', delayMs: 6_000 });
+    expect(getStatuses((await runNight()).report)).toEqual({ lamp: 'reached' });
+  });
+
+  it('reports 50 accessories, one of them dead, within the one timeout', async () => {
+    const accessories = Array.from({ length: 50 }, (_, index) => buildLight(`Light ${index}`));
+    const targets = Object.fromEntries(accessories.map(({ id }) => [`${id}.lightbulb.on`, true]));
+    await startWithScene(targets, { accessories });
+    gateway.faults.latencyMs = 400;
+    gateway.setFault('light-7', { kind: 'hang' });
+    const { report } = await runNight(10_000);
+    expect(report.outcomes.filter(({ status }) => status !== 'reached')).toEqual([
+      { accessoryId: 'light-7', status: 'noResponse' },
+    ]);
+  });
+
+  it('lists a lock that jams a moment after accepting its target', async () => {
+    await startWithScene({ [LOCK]: LockState.secured });
+    gateway.setFault('lock', { kind: 'jam' });
+    expect(getStatuses((await runNight()).report)).toEqual({ lock: 'jammed' });
+  });
+
+  it('waits for the bolt of a slow lock', async () => {
+    await startWithScene({ [LOCK]: LockState.secured });
+    gateway.setValue('lock.lockMechanism.lockCurrentState', LockState.unsecured);
+    gateway.travelTimeScale = 5;
+    expect(await runNight(4_000)).toBeUndefined();
+  });
+
+  it('fails a lock whose bolt never arrives', async () => {
+    await startWithScene({ [LOCK]: LockState.secured });
+    gateway.setValue('lock.lockMechanism.lockCurrentState', LockState.unsecured);
+    gateway.travelTimeScale = 60;
+    expect(getStatuses((await runNight()).report)).toEqual({ lock: 'notReached' });
+  });
+
+  it('counts a lock that recovers from an earlier jam', async () => {
+    await startWithScene({ [LOCK]: LockState.secured });
+    gateway.setValue('lock.lockMechanism.lockCurrentState', LockState.jammed);
+    expect(getStatuses((await runNight()).report)).toEqual({ lock: 'reached' });
+  });
+
+  it('counts a blind that is still travelling', async () => {
+    await startWithScene({ [BLIND]: 100 });
+    gateway.travelTimeScale = 10;
+    expect(getStatuses((await runNight()).report)).toEqual({ blind: 'reached' });
+  });
+
+  it('lists a blind that meets an obstruction', async () => {
+    const accessories = [buildBlind('Blind', { obstructionDetected: false })];
+    await startWithScene({ [BLIND]: 100 }, { accessories });
+    gateway.setFault('blind', { kind: 'jam' });
+    expect(getStatuses((await runNight()).report)).toEqual({ blind: 'obstructed' });
+  });
+
+  it('flags a platform error when some actions cannot be read back', async () => {
+    await startWithScene({}, { sceneOverrides: { unsupportedActionCount: 1 } });
+    gateway.failCall('runScene', { reason: 'sceneFailed' });
+    expect((await runNight()).report.hasUnverifiedFailure).toBe(true);
+  });
+
+  it('ignores a second tap while it runs', async () => {
+    await startWithScene({ [LOCK]: LockState.secured });
+    await runNight(100);
+    expect(await runNight(0)).toEqual({ status: 'alreadyRunning' });
+  });
+
+  it('reports nothing once a later scene has set the same accessory', async () => {
+    await startWithScene({ [LAMP]: true, [LOCK]: LockState.secured });
+    setTimeout(() => stores.scenes.runScene('dark'), 100);
+    expect(await runNight()).toEqual({ status: 'superseded' });
+  });
+
+  it('sends nothing when the user declines to unlock', async () => {
+    await startWithScene({ [LAMP]: true, [LOCK]: LockState.unsecured });
+    await runNight(0);
+    stores.control.answerPrompt(false);
+    await advanceTime(10_000);
+    expect(gateway.recordedWrites).toEqual([]);
+  });
+});
+
+describe('a retry', () => {
+  async function runAndRetry(accessoryId, fault, faultDuringRetry) {
+    await startWithScene({ [LAMP]: true, [PENDANT]: true, [LOCK]: LockState.secured });
+    gateway.setFault(accessoryId, fault);
+    const { report } = await runNight();
+    gateway.setFault(accessoryId, faultDuringRetry);
+    gateway.recordedWrites.length = 0;
+    return settleWithin(stores.scenes.retryFailures(report));
+  }
+
+  it('writes only to the accessories that failed', async () => {
+    await runAndRetry('lamp', { kind: 'refuse' }, null);
+    expect(gateway.recordedWrites).toEqual([{ characteristicId: LAMP, value: true }]);
+  });
+
+  it('completes the report when the lock is freed', async () => {
+    const report = await runAndRetry('lock', { kind: 'jam' }, null);
+    expect(getStatuses(report)).toEqual({ lamp: 'reached', pendant: 'reached', lock: 'reached' });
+  });
+
+  it('still lists a lock that jams again', async () => {
+    const report = await runAndRetry('lock', { kind: 'jam' }, { kind: 'jam' });
+    expect(getStatuses(report).lock).toBe('jammed');
+  });
+});
+
+describe('on the free tier', () => {
+  it('runs a scene that touches only the free accessory', async () => {
+    await startWithScene({ [LAMP]: true }, { freeAccessoryId: 'lamp' });
+    expect((await runNight()).status).toBe('completed');
+  });
+
+  it('blocks a scene that touches another accessory', async () => {
+    await startWithScene({ [LAMP]: true, [PENDANT]: true }, { freeAccessoryId: 'lamp' });
+    expect(await runNight()).toEqual({ status: 'blocked' });
+    expect(gateway.recordedWrites).toEqual([]);
+  });
+
+  it('blocks a scene with an action that could touch any accessory', async () => {
+    const sceneOverrides = { unsupportedActionCount: 1 };
+    await startWithScene({ [LAMP]: true }, { freeAccessoryId: 'lamp', sceneOverrides });
+    await runNight();
+    expect(stores.control.state.getState().prompt).toEqual({ type: 'paywall' });
+    expect(gateway.recordedWrites).toEqual([]);
+  });
+
+  it('makes the only accessory of a scene the free one', async () => {
+    await startWithScene({ [LAMP]: true }, { freeAccessoryId: null });
+    await runNight();
+    expect(stores.entitlement.record.getValue().freeAccessory.id).toBe('lamp');
+  });
+
+  it('gives the choice back when the accessory refuses the scene', async () => {
+    await startWithScene({ [LAMP]: true }, { freeAccessoryId: null });
+    gateway.setFault('lamp', { kind: 'refuse' });
+    await runNight();
+    expect(stores.entitlement.record.getValue().freeAccessory).toBeNull();
+  });
+});
