@@ -47,7 +47,12 @@ module.exports = {
         '<rootDir>/tests/{screens,acceptance}/**/*.test.{ts,tsx}',
         '<rootDir>/{apps,dev}/**/*.test.tsx',
       ],
-      moduleNameMapper,
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // Metro loads the source of these. The worklets of their CommonJS builds capture all of
+        // react-native, including getters for native modules that do not exist in Jest.
+        '^(@gorhom/bottom-sheet|react-native-draggable-flatlist)$': '$1/src',
+      },
       setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/tests/support/setUpScreenTests.ts'],
       transform: {
