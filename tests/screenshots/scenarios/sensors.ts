@@ -31,14 +31,26 @@ export const scenarios: Scenario[] = [
   { name: 'chart-long-names', fixture: 'long-names', path: TEMPERATURE_PATH },
   {
     name: 'chart-no-readings',
-    fixture: 'healthy',
     path: '/sensors',
     steps: async (page) => {
       await page.evaluate(() => {
-        const [{ id: homeId = '', accessories = [] } = {}] = fakes.homeGateway.database.homes;
-        return [homeId, accessories];
+        fakes.homeGateway.setFault('smoke-alarm', { kind: 'unreachable' });
+        fakes.homeGateway.updateAccessory('smoke-alarm', { name: 'New alarm' });
+        fakes.homeGateway.regenerateIds();
       });
+      await page.getByRole('button', { name: /^Temperature, New alarm/ }).click();
     },
   },
+  {
+    name: 'chart-load-failure',
+    path: TEMPERATURE_PATH,
+    steps: async (page) => {
+      await page.evaluate(() =>
+        fakes.keyValueStorage.failReads((key) => key.startsWith('history:')),
+      );
+      await selectRange('7 d')(page);
+    },
+  },
+  { name: 'sensors-alarms', fixture: 'unhealthy', path: '/sensors' },
   { name: 'chart-missing-sensor', path: '/history/removed' },
 ];

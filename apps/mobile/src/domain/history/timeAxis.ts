@@ -4,6 +4,9 @@ import type { TimeSpan } from './types';
 
 const TICK_INTERVAL_HOURS: Record<ChartRange, number> = { day: 6, week: 24, month: 7 * 24 };
 
+/** The label of a tick at an edge would be pushed inward, against the next label. */
+const TICK_MARGIN_RATIO = 0.04;
+
 /**
  * Splits time at multiples of `intervalHours` on the local clock, counted from the midnight that
  * starts the last day of `span`. Returns the intervals that overlap `span`, in order.
@@ -23,7 +26,9 @@ export function getLocalIntervals(span: TimeSpan, intervalHours: number): TimeSp
 }
 
 export function getTimeTicks(range: ChartRange, span: TimeSpan): number[] {
+  const marginMs = (span.endMs - span.startMs) * TICK_MARGIN_RATIO;
+  const innerSpan = { startMs: span.startMs + marginMs, endMs: span.endMs - marginMs };
   return getLocalIntervals(span, TICK_INTERVAL_HOURS[range])
     .map(({ startMs }) => startMs)
-    .filter((timeMs) => isWithinSpan(timeMs, span));
+    .filter((timeMs) => isWithinSpan(timeMs, innerSpan));
 }

@@ -41,12 +41,17 @@ export const sensors = {
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
   cursor: {
-    day: '{{value}} at {{time}}',
-    date: '{{value}} on {{date}} at {{time}}',
+    reading: '{{value}} {{occurrence}}',
     interval: '{{events}}, {{interval}}',
     notRecorded: 'Not recorded',
   },
-  timeInterval: '{{start}} to {{end}}',
+  occurrence: {
+    today: 'at {{time}}',
+    yesterday: 'yesterday at {{time}}',
+    date: 'on {{date}} at {{time}}',
+  },
+  timeInterval: '{{weekday}} {{start}} to {{end}}',
+  daySummary: { range: '{{min}} to {{max}} over 24 h', steady: '{{value}} over 24 h' },
   age: {
     now: 'Just now',
     minutes: '{{count}} min ago',
@@ -67,7 +72,7 @@ export const sensors = {
     single: '{{subject}}: one reading, {{reading}}.',
     line: '{{subject}}: from {{min}} to {{max}}, average {{average}}.',
     events: '{{subject}}: {{events}}.',
-    eventsWithLast: '{{subject}}: {{events}}, the last on {{date}} at {{time}}.',
+    eventsWithLast: '{{subject}}: {{events}}, the last {{occurrence}}.',
   },
   retention: {
     title: 'Keep sensor history',

@@ -83,9 +83,9 @@ function formatRange(characteristic: Characteristic, t: TFunction): string | nul
   return max && t('diagnostics.range.upTo', { max });
 }
 
-/** The type id, format, declared range and permissions. */
+/** The type id, format and declared range. */
 export function formatCharacteristicMetadata(characteristic: Characteristic, t: TFunction): string {
-  const { type, format, step, validValues, permissions } = characteristic;
+  const { type, format, step, validValues } = characteristic;
   const stepText = step ? formatBound(step) : null;
   return [
     t('diagnostics.type', { type }),
@@ -93,10 +93,13 @@ export function formatCharacteristicMetadata(characteristic: Characteristic, t: 
     formatRange(characteristic, t),
     stepText && t('diagnostics.range.step', { step: stepText }),
     validValues?.length && t('diagnostics.range.validValues', { values: validValues.join(', ') }),
-    permissions.join(', ') || t('diagnostics.noPermissions'),
   ]
     .filter(Boolean)
     .join(SEPARATOR);
+}
+
+export function formatPermissions({ permissions }: Characteristic, t: TFunction): string {
+  return permissions.join(', ') || t('diagnostics.noPermissions');
 }
 
 export function formatValueDescription(description: ValueDescription, t: TFunction): string {

@@ -9,13 +9,14 @@ import type { LiveValues } from '@/store/values/createValueStore';
 import {
   formatCharacteristicMetadata,
   formatCharacteristicTitle,
+  formatPermissions,
   formatServiceMetadata,
   formatServiceTitle,
   formatValueDescription,
   listAccessoryFacts,
 } from './formatDiagnostics';
 
-/** The text that "Copy as text" copies. Names and values are redacted; type ids and ranges are not. */
+/** The text for the clipboard. Names and values are redacted; type ids and ranges are not. */
 export function formatReport(
   index: HomeIndex,
   accessory: Accessory,
@@ -43,7 +44,7 @@ export function formatReport(
       `${title.join(': ')} (${formatServiceMetadata(service, t)})`,
       ...service.characteristics.flatMap((characteristic) => [
         `  ${redactText(formatCharacteristicTitle(characteristic, t))}: ${formatValue(characteristic)}`,
-        `    ${formatCharacteristicMetadata(characteristic, t)}`,
+        `    ${formatCharacteristicMetadata(characteristic, t)} (${formatPermissions(characteristic, t)})`,
       ]),
     ];
   }

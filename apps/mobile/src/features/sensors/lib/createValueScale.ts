@@ -4,6 +4,8 @@ import type { SensorKind } from '@/domain/sensor/sensorKinds';
 import { convertFromCelsius } from '@/domain/temperature/temperatureUnits';
 import { formatSensorValue, type FormatContext } from '@/features/controls';
 
+import { splitUnit } from './splitUnit';
+
 const AIR_QUALITY_TICKS = [1, 2, 3, 4, 5];
 
 export interface ValueScale {
@@ -36,9 +38,14 @@ export function createValueScale(
     const ticks = getValueTicks(toY(min), toY(max), getAxisLimits(kind));
     return { toY, ticks, formatTick: (y) => `${y}°` };
   }
+  const ticks = getValueTicks(min, max, getAxisLimits(kind));
   return {
     toY: (value) => value,
-    ticks: getValueTicks(min, max, getAxisLimits(kind)),
-    formatTick: (y) => formatSensorValue(kind, y, context),
+    ticks,
+    // A long unit on every tick would narrow the plot, so it goes on a second line of the top one.
+    formatTick(y) {
+      const { value, unit } = splitUnit(formatSensorValue(kind, y, context));
+      return unit && y === ticks.at(-1) ? `${value}\n${unit}` : value;
+    },
   };
 }

@@ -5,14 +5,16 @@ import type { ChartRange } from '@/domain/history/chartRanges';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/history/durations';
 import type { TimeSpan } from '@/domain/history/types';
 
-const TIME_FORMAT = 'HH:mm';
-const TICK_FORMATS: Record<ChartRange, string> = { day: TIME_FORMAT, week: 'ddd', month: 'D MMM' };
-
-export function formatClockTime(timeMs: number): string {
-  return moment(timeMs).format(TIME_FORMAT);
+export interface TimeContext {
+  t: TFunction;
+  is24Hour: boolean;
 }
 
-export function formatShortDate(timeMs: number): string {
+function formatClockTime(timeMs: number, { is24Hour }: TimeContext): string {
+  return moment(timeMs).format(is24Hour ? 'HH:mm' : 'h:mm a');
+}
+
+function formatShortDate(timeMs: number): string {
   return moment(timeMs).format('ddd D MMM');
 }
 
@@ -20,17 +22,28 @@ export function formatLongDate(timeMs: number): string {
   return moment(timeMs).format('D MMMM');
 }
 
-export function formatTimeTick(timeMs: number, range: ChartRange): string {
-  return moment(timeMs).format(TICK_FORMATS[range]);
+export function formatTimeTick(timeMs: number, range: ChartRange, context: TimeContext): string {
+  const patterns = { day: context.is24Hour ? 'HH:mm' : 'h a', week: 'ddd', month: 'D MMM' };
+  return moment(timeMs).format(patterns[range]);
 }
 
-export function formatBarInterval(bar: TimeSpan, range: ChartRange, t: TFunction): string {
+/** "at 13:10", preceded by the day unless `timeMs` is on the day of `nowMs`. */
+export function formatOccurrence(timeMs: number, nowMs: number, context: TimeContext): string {
+  const { t } = context;
+  const time = formatClockTime(timeMs, context);
+  const daysAgo = moment(nowMs).startOf('day').diff(moment(timeMs).startOf('day'), 'days');
+  if (daysAgo === 0) return t('sensors.occurrence.today', { time });
+  if (daysAgo === 1) return t('sensors.occurrence.yesterday', { time });
+  return t('sensors.occurrence.date', { time, date: formatShortDate(timeMs) });
+}
+
+export function formatBarInterval(bar: TimeSpan, range: ChartRange, context: TimeContext): string {
   if (range === 'month') return formatShortDate(bar.startMs);
-  const times = t('sensors.timeInterval', {
-    start: formatClockTime(bar.startMs),
-    end: formatClockTime(bar.endMs + 1),
+  return context.t('sensors.timeInterval', {
+    weekday: moment(bar.startMs).format('ddd'),
+    start: formatTimeTick(bar.startMs, 'day', context),
+    end: formatTimeTick(bar.endMs + 1, 'day', context),
   });
-  return range === 'day' ? times : `${formatTimeTick(bar.startMs, range)} ${times}`;
 }
 
 export function formatAge(ageMs: number, t: TFunction): string {

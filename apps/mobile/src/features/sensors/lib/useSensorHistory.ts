@@ -11,7 +11,7 @@ import { useStores } from '@/store/contexts';
 import type { SensorHistory } from '@/store/history/createHistoryStore';
 import { useRecordValue } from '@/store/hooks';
 
-/** A sensor that reports continuously reloads its chart at most this often. */
+/** After a reading reloads the chart, further readings wait for one reload after this delay. */
 const RELOAD_THROTTLE_MS = 2 * SECOND_MS;
 
 /** The history of `sensor`, kept current while the screen is focused. */
@@ -27,11 +27,12 @@ export function useSensorHistory(
 
   useEffect(() => {
     const timers = createTimerMap();
+    const reloadHistory = (): void =>
+      void queryClient.invalidateQueries({ queryKey: ['history', characteristicId] });
     const unsubscribe = history.subscribeToReadings((recordedId) => {
       if (recordedId !== characteristicId || timers.has('reload')) return;
-      timers.start('reload', RELOAD_THROTTLE_MS, () => {
-        void queryClient.invalidateQueries({ queryKey: ['history', characteristicId] });
-      });
+      reloadHistory();
+      timers.start('reload', RELOAD_THROTTLE_MS, reloadHistory);
     });
     return combineSubscriptions(unsubscribe, () => timers.cancelAll());
   }, [history, queryClient, characteristicId]);

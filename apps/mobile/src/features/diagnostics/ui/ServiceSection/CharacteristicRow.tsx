@@ -10,6 +10,7 @@ import { AppText } from '@/ui/AppText';
 import {
   formatCharacteristicMetadata,
   formatCharacteristicTitle,
+  formatPermissions,
   formatValueDescription,
 } from '../../lib/formatDiagnostics';
 import { styles } from './ServiceSection.styles';
@@ -29,16 +30,17 @@ export function CharacteristicRow({
   const title = formatCharacteristicTitle(characteristic, t);
   const valueText = formatValueDescription(description, t);
   const metadata = formatCharacteristicMetadata(characteristic, t);
+  const permissions = formatPermissions(characteristic, t);
   const warning = hasReadFailed ? t('diagnostics.readFailed') : null;
 
   return (
     <View
       accessible
       role="group"
-      aria-label={[title, valueText, warning, metadata].filter(Boolean).join(', ')}
+      aria-label={[title, valueText, warning, metadata, permissions].filter(Boolean).join(', ')}
       style={styles.row}
     >
-      <View style={styles.titleLine}>
+      <View style={styles.line}>
         <AppText variant="label" style={styles.wrappingText}>
           {title}
         </AppText>
@@ -55,9 +57,14 @@ export function CharacteristicRow({
           {warning}
         </AppText>
       )}
-      <AppText variant="caption" tone="secondary">
-        {metadata}
-      </AppText>
+      <View style={styles.line}>
+        <AppText variant="caption" tone="secondary" style={styles.wrappingText}>
+          {metadata}
+        </AppText>
+        <AppText variant="caption" tone="secondary" style={styles.wrappingText}>
+          {permissions}
+        </AppText>
+      </View>
     </View>
   );
 }

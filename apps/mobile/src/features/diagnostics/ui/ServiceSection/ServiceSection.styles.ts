@@ -5,7 +5,7 @@ import { spacing } from '@/theme';
 export const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titleLine: {
+  line: {
     columnGap: spacing.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -19,13 +19,15 @@ interface ServiceSectionProps {
 
 export function ServiceSection({ service, failedIds }: ServiceSectionProps): ReactElement {
   const { t } = useTranslation();
-  const captionParts = [sanitizeText(service.name), formatServiceMetadata(service, t)];
+  const title = formatServiceTitle(service, t);
+  const name = sanitizeText(service.name);
+  const captionParts = [name !== title && name, formatServiceMetadata(service, t)];
 
   return (
     <View style={styles.section}>
       <View>
         <AppText role="heading" variant="heading">
-          {formatServiceTitle(service, t)}
+          {title}
         </AppText>
         <AppText variant="caption" tone="secondary">
           {captionParts.filter(Boolean).join(' · ')}

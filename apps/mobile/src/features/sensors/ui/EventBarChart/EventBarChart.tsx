@@ -1,7 +1,5 @@
 import { RoundedRect } from '@shopify/react-native-skia';
-import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ChartRange } from '@/domain/history/chartRanges';
 import type { EventHistory } from '@/domain/history/eventHistory';
@@ -9,7 +7,8 @@ import { COUNT_AXIS_LIMITS, getValueTicks } from '@/domain/history/valueAxis';
 import { useAppTheme } from '@/theme';
 
 import { findNearest } from '../../lib/findNearest';
-import { formatBarInterval, formatClockTime, formatShortDate } from '../../lib/formatTimes';
+import { formatBarInterval, formatOccurrence, type TimeContext } from '../../lib/formatTimes';
+import { useTimeContext } from '../../lib/useTimeContext';
 import { TimeChart, type ChartGeometry } from '../TimeChart';
 
 const BAR_WIDTH_RATIO = 0.68;
@@ -25,14 +24,14 @@ interface EventBarChartProps {
   subject: string;
 }
 
-function formatSummary(history: EventHistory, subject: string, t: TFunction): string {
+function formatSummary(history: EventHistory, subject: string, context: TimeContext): string {
+  const { t } = context;
   const events = t('sensors.eventCount', { count: history.eventCount });
   if (history.lastEventMs === null) return t('sensors.summary.events', { subject, events });
   return t('sensors.summary.eventsWithLast', {
     subject,
     events,
-    date: formatShortDate(history.lastEventMs),
-    time: formatClockTime(history.lastEventMs),
+    occurrence: formatOccurrence(history.lastEventMs, history.span.endMs, context),
   });
 }
 
@@ -41,7 +40,8 @@ export function EventBarChart({
   range,
   subject,
 }: EventBarChartProps): ReactElement | null {
-  const { t } = useTranslation();
+  const context = useTimeContext();
+  const { t } = context;
   const { colors } = useAppTheme();
   const [scrubbedMs, setScrubbedMs] = useState<number | null>(null);
 
@@ -59,7 +59,7 @@ export function EventBarChart({
     events: selectedBar.isRecorded
       ? t('sensors.eventCount', { count: selectedBar.eventCount })
       : t('sensors.cursor.notRecorded'),
-    interval: formatBarInterval(selectedBar, range, t),
+    interval: formatBarInterval(selectedBar, range, context),
   });
 
   function renderBars({ xScale, yScale, chartBounds }: ChartGeometry): ReactElement[] {
@@ -89,7 +89,7 @@ export function EventBarChart({
       range={range}
       yTicks={yTicks}
       formatYTick={String}
-      summary={formatSummary(history, subject, t)}
+      summary={formatSummary(history, subject, context)}
       cursor={{ timeMs: selectedBar.timeMs, label }}
       onScrub={setScrubbedMs}
       renderSeries={renderBars}

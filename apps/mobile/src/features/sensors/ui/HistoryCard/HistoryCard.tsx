@@ -15,6 +15,7 @@ import { formatCoverage } from '../../lib/formatCoverage';
 import { useSensorHistory } from '../../lib/useSensorHistory';
 import { EventBarChart } from '../EventBarChart';
 import { ReadingLineChart } from '../ReadingLineChart';
+import { styles } from './HistoryCard.styles';
 import { HistoryMetrics } from './HistoryMetrics';
 import { HistorySkeleton } from './HistorySkeleton';
 
@@ -35,7 +36,7 @@ export function HistoryCard({ sensor, range }: HistoryCardProps): ReactElement {
 
   if (isError) {
     return (
-      <Card>
+      <Card style={styles.messageCard}>
         <EmptyState
           icon="alert-circle-outline"
           title={t('sensors.loadFailed.title')}
@@ -48,7 +49,7 @@ export function HistoryCard({ sensor, range }: HistoryCardProps): ReactElement {
   if (history === undefined) return <HistorySkeleton />;
   if (history === null) {
     return (
-      <Card>
+      <Card style={styles.messageCard}>
         <EmptyState icon="chart-line" {...noReadingsText} />
       </Card>
     );

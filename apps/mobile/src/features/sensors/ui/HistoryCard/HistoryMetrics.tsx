@@ -6,6 +6,7 @@ import type { SensorHistory } from '@/store/history/createHistoryStore';
 import { MetricCell, MetricRow } from '@/ui/MetricCell';
 
 import { formatAge } from '../../lib/formatTimes';
+import { splitUnit } from '../../lib/splitUnit';
 
 interface HistoryMetricsProps {
   history: SensorHistory;
@@ -41,15 +42,15 @@ export function HistoryMetrics({ history, kind }: HistoryMetricsProps): ReactEle
   return (
     <MetricRow>
       <MetricCell
-        value={formatSensorValue(kind, min, context)}
+        {...splitUnit(formatSensorValue(kind, min, context))}
         label={t(isRating ? 'sensors.statistics.best' : 'sensors.statistics.lowest')}
       />
       <MetricCell
-        value={formatSensorValue(kind, average, context)}
+        {...splitUnit(formatSensorValue(kind, average, context))}
         label={t('sensors.statistics.average')}
       />
       <MetricCell
-        value={formatSensorValue(kind, max, context)}
+        {...splitUnit(formatSensorValue(kind, max, context))}
         label={t(isRating ? 'sensors.statistics.worst' : 'sensors.statistics.highest')}
       />
     </MetricRow>

@@ -9,7 +9,8 @@ import { useAppTheme } from '@/theme';
 
 import { createValueScale } from '../../lib/createValueScale';
 import { findNearest } from '../../lib/findNearest';
-import { formatClockTime, formatShortDate } from '../../lib/formatTimes';
+import { formatOccurrence } from '../../lib/formatTimes';
+import { useTimeContext } from '../../lib/useTimeContext';
 import { TimeChart, type ChartPoint } from '../TimeChart';
 import { LineSeries } from './LineSeries';
 
@@ -32,6 +33,7 @@ export function ReadingLineChart({
 }: ReadingLineChartProps): ReactElement | null {
   const context = useFormatContext();
   const { t } = context;
+  const timeContext = useTimeContext();
   const { colors } = useAppTheme();
   const [scrubbedMs, setScrubbedMs] = useState<number | null>(null);
 
@@ -49,10 +51,9 @@ export function ReadingLineChart({
   if (!selectedReading) return null;
 
   const formatValue = (value: number): string => formatSensorValue(kind, value, context);
-  const label = t(range === 'day' ? 'sensors.cursor.day' : 'sensors.cursor.date', {
+  const label = t('sensors.cursor.reading', {
     value: formatValue(selectedReading.value),
-    date: formatShortDate(selectedReading.timeMs),
-    time: formatClockTime(selectedReading.timeMs),
+    occurrence: formatOccurrence(selectedReading.timeMs, history.span.endMs, timeContext),
   });
   const summary =
     history.readingCount === 1

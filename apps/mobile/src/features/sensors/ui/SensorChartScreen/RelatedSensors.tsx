@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Sensor } from '@/domain/sensor/resolveSensors';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useHomeIndex } from '@/store/hooks';
 import { RowGroup } from '@/ui/RowGroup';
 
@@ -25,7 +25,7 @@ function MotionRow({ sensor, onPress }: { sensor: Sensor; onPress: () => void })
 
 /** The other sensors of the accessory that `sensor` belongs to. */
 export function RelatedSensors({ sensor }: { sensor: Sensor }): ReactElement | null {
-  const router = useRouter();
+  const openDetail = useOpenDetail();
   const otherSensors = (useHomeIndex().sensorsByAccessoryId.get(sensor.accessoryId) ?? []).filter(
     (other) => other !== sensor,
   );
@@ -39,7 +39,7 @@ export function RelatedSensors({ sensor }: { sensor: Sensor }): ReactElement | n
           <Row
             key={other.characteristic.id}
             sensor={other}
-            onPress={() => router.push(getChartHref(other))}
+            onPress={() => openDetail(getChartHref(other))}
           />
         );
       })}

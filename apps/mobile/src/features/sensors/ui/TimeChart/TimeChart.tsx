@@ -11,6 +11,7 @@ import { fontAssets, spacing, typography, useAppTheme } from '@/theme';
 
 import { formatTimeTick } from '../../lib/formatTimes';
 import { useChartHeight } from '../../lib/useChartHeight';
+import { useTimeContext } from '../../lib/useTimeContext';
 import { CursorLabel } from './CursorLabel';
 import { CursorLine } from './CursorLine';
 
@@ -52,6 +53,7 @@ export function TimeChart({
   renderSeries,
 }: TimeChartProps): ReactElement {
   const { colors } = useAppTheme();
+  const timeContext = useTimeContext();
   const height = useChartHeight();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
   const font = useFont(fontAssets.regular, typography.footnote.fontSize * fontScale);
@@ -91,7 +93,7 @@ export function TimeChart({
             lineWidth: 0,
             tickValues: timeTicks,
             tickCount: timeTicks.length,
-            formatXLabel: (timeMs) => formatTimeTick(timeMs, range),
+            formatXLabel: (timeMs) => formatTimeTick(timeMs, range, timeContext),
           }}
           yAxis={[
             {
