@@ -20,7 +20,10 @@ export interface PartitionId {
   dayNumber: number;
 }
 
-const finiteNumbersSchema = v.array(v.pipe(v.number(), v.finite()));
+// `v.array` allocates a result for each element, which would dominate the loading of a chart.
+const finiteNumbersSchema = v.custom<number[]>(
+  (input) => Array.isArray(input) && input.every(Number.isFinite),
+);
 
 const partitionSchema = v.pipe(
   v.string(),

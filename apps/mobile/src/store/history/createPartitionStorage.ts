@@ -61,10 +61,12 @@ export function createPartitionStorage(
         formatPartitionKey({ seriesId, dayNumber: firstDayNumber + index }),
       );
       const textsByKey = new Map(await storage.multiGet(keys));
-      return keys.flatMap((key, index) => {
+      const days = keys.map((key, index) => {
         const text = textsByKey.get(key);
         return text ? (parsePartition(firstDayNumber + index, text) ?? []) : [];
       });
+      // Several times faster than `flat` on long arrays.
+      return ([] as Reading[]).concat(...days);
     },
 
     async deleteDaysBefore(timeMs) {

@@ -1,0 +1,1 @@
+export { SensorHistoryRow } from './SensorHistoryRow';
