@@ -15,13 +15,17 @@ export function getHoldEndMs(reading: Reading, nextReading: Reading | undefined)
 /** The parts of `span` in which a reading holds. `readings` are sorted, and can precede `span`. */
 export function getRecordedSpans(readings: Reading[], span: TimeSpan): TimeSpan[] {
   const recordedSpans: TimeSpan[] = [];
+  let lastSpan: TimeSpan | undefined;
   readings.forEach((reading, index) => {
     const startMs = Math.max(reading.timeMs, span.startMs);
     const endMs = Math.min(getHoldEndMs(reading, readings[index + 1]), span.endMs);
     if (endMs < startMs) return;
-    const lastSpan = recordedSpans.at(-1);
-    if (lastSpan?.endMs === startMs) lastSpan.endMs = endMs;
-    else recordedSpans.push({ startMs, endMs });
+    if (lastSpan?.endMs === startMs) {
+      lastSpan.endMs = endMs;
+    } else {
+      lastSpan = { startMs, endMs };
+      recordedSpans.push(lastSpan);
+    }
   });
   return recordedSpans;
 }

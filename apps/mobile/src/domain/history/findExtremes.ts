@@ -1,7 +1,7 @@
 import type { Reading } from './types';
 
-/** The lowest and the highest reading, in the order of `readings` and without repetition. */
-export function findExtremes<Item extends Reading>(readings: Item[]): Item[] {
+/** The lowest and the highest reading, in order of time and without repetition. */
+export function findExtremes(readings: Reading[]): Reading[] {
   let [lowest] = readings;
   let highest = lowest;
   if (!lowest || !highest) return [];
@@ -9,5 +9,6 @@ export function findExtremes<Item extends Reading>(readings: Item[]): Item[] {
     if (reading.value < lowest.value) lowest = reading;
     if (reading.value > highest.value) highest = reading;
   }
-  return readings.filter((reading) => reading === lowest || reading === highest);
+  if (lowest === highest) return [lowest];
+  return lowest.timeMs <= highest.timeMs ? [lowest, highest] : [highest, lowest];
 }

@@ -1,5 +1,3 @@
-import { groupBy } from '@/domain/collection/groupBy';
-
 import {
   getHoldEndMs,
   getRecordedSpans,
@@ -47,39 +45,53 @@ function computeStatistics(readings: Reading[], span: TimeSpan): LineStatistics 
   return { min, max, average: weightedSum / totalWeight };
 }
 
+/** Splits non-empty `readings` between each two neighbors for which `isBoundary` is true. */
+function splitReadings(
+  readings: Reading[],
+  isBoundary: (earlier: Reading, later: Reading) => boolean,
+): Reading[][] {
+  const startIndexes: number[] = [];
+  readings.forEach((reading, index) => {
+    const previousReading = index > 0 && readings[index - 1];
+    if (!previousReading || isBoundary(previousReading, reading)) startIndexes.push(index);
+  });
+  return startIndexes.map((startIndex, index) =>
+    readings.slice(startIndex, startIndexes[index + 1]),
+  );
+}
+
 /** Keeps the lowest and the highest reading of each of `MAX_LINE_POINTS / 2` equal intervals. */
 function downsampleReadings(readings: Reading[], span: TimeSpan): Reading[] {
   if (readings.length <= MAX_LINE_POINTS) return readings;
   const intervalMs = (span.endMs - span.startMs + 1) / (MAX_LINE_POINTS / 2);
-  const intervals = groupBy(readings, ({ timeMs }) =>
-    Math.floor((timeMs - span.startMs) / intervalMs),
-  );
-  return [...intervals.values()].flatMap(findExtremes);
+  const getIntervalIndex = ({ timeMs }: Reading): number =>
+    Math.floor((timeMs - span.startMs) / intervalMs);
+  return splitReadings(
+    readings,
+    (earlier, later) => getIntervalIndex(earlier) !== getIntervalIndex(later),
+  ).flatMap(findExtremes);
 }
 
-function splitAtGaps(readings: Reading[]): Reading[][] {
-  const segments: Reading[][] = [];
-  readings.forEach((reading, index) => {
-    const previousReading = readings[index - 1];
-    if (!previousReading || isGapBetween(previousReading, reading)) segments.push([reading]);
-    else segments.at(-1)?.push(reading);
-  });
-  return segments;
+/** Finds the gaps before downsampling, which moves the remaining readings further apart. */
+function buildSegments(readings: Reading[], span: TimeSpan): Reading[][] {
+  const segmentStartTimes = splitReadings(readings, isGapBetween).map(
+    ([first]) => first?.timeMs ?? 0,
+  );
+  return splitReadings(downsampleReadings(readings, span), (earlier, later) =>
+    segmentStartTimes.some((timeMs) => timeMs > earlier.timeMs && timeMs <= later.timeMs),
+  );
 }
 
 /** Null when no reading is within `span`. `readings` are sorted, and can precede `span`. */
 export function buildLineHistory(readings: Reading[], span: TimeSpan): LineHistory | null {
   const visibleReadings = readings.filter(({ timeMs }) => isWithinSpan(timeMs, span));
   if (visibleReadings.length === 0) return null;
-  const drawnReadings = new Set(downsampleReadings(visibleReadings, span));
   return {
     type: 'line',
     span,
     readingCount: visibleReadings.length,
     recordedMs: getTotalDurationMs(getRecordedSpans(readings, span)),
-    segments: splitAtGaps(visibleReadings)
-      .map((segment) => segment.filter((reading) => drawnReadings.has(reading)))
-      .filter((segment) => segment.length > 0),
+    segments: buildSegments(visibleReadings, span),
     statistics: computeStatistics(visibleReadings, span),
   };
 }
