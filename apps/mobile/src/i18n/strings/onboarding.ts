@@ -8,7 +8,7 @@ export const onboarding = {
     accountMessage: 'Nothing to sign up for',
     trackingTitle: 'No tracking',
     trackingMessage: 'We collect nothing',
-    permissionHint: 'Next, you will be asked to allow access to your home data.',
+    permissionHint: 'Next, allow access to your home data.',
     continue: 'Continue',
   },
   denied: {

@@ -11,5 +11,6 @@ export const useMetricCellStyles = createStylesHook(({ colors }) => ({
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  narrowCell: { flexBasis: 'auto', paddingLeft: spacing.sm },
   fullWidthCell: { flexBasis: '100%' },
 }));

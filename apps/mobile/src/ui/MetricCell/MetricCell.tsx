@@ -15,8 +15,8 @@ interface MetricCellProps {
 
 export function MetricCell({ value, label, onPress }: MetricCellProps): ReactElement {
   const styles = useMetricCellStyles();
-  const { isLargeText } = useWindowLayout();
-  const style = [styles.cell, isLargeText && styles.fullWidthCell];
+  const { isLargeText, isNarrow } = useWindowLayout();
+  const style = [styles.cell, isNarrow && styles.narrowCell, isLargeText && styles.fullWidthCell];
   const content = (
     <>
       <AppText variant="heading" isTabular>

@@ -25,6 +25,7 @@ export const useScreenStyles = createStylesHook(({ colors }) => ({
     minHeight: sizes.touchTarget,
   },
   largeTitleText: { flexShrink: 1 },
+  narrowTitleText: { fontSize: 24, lineHeight: 30 },
   centeredTitle: { flex: 1, fontSize: 17 },
   side: { minWidth: sizes.touchTarget },
   leading: { marginLeft: BUTTON_OUTSET },

@@ -27,8 +27,8 @@ export interface ScreenHeaderProps {
   onTitlePress?: () => void;
 }
 
-/** A longer title takes the heading size, so that two lines hold a 40-character name. */
-const MAX_LARGE_TITLE_LENGTH = 16;
+/** A longer title takes the heading size, so that a 40-character name fits. */
+const MAX_LARGE_TITLE_LENGTHS = { phone: 14, wide: 24 };
 
 function LargeTitle({
   title,
@@ -36,12 +36,14 @@ function LargeTitle({
 }: Pick<ScreenHeaderProps, 'title' | 'onTitlePress'>): ReactElement {
   const styles = useScreenStyles();
   const { colors } = useAppTheme();
+  const { isNarrow, isWide } = useWindowLayout();
+  const isLong = title.length > MAX_LARGE_TITLE_LENGTHS[isWide ? 'wide' : 'phone'];
   const text = title !== '' && (
     <AppText
       role="heading"
-      variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      variant={isLong ? 'heading' : 'title'}
       numberOfLines={3}
-      style={styles.largeTitleText}
+      style={[styles.largeTitleText, isNarrow && !isLong && styles.narrowTitleText]}
     >
       {title}
     </AppText>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Control } from '@/domain/control/types';
 import { formatControlName, getControlIcon, getControlTone } from '@/features/controls';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useHomeIndex } from '@/store/hooks';
 import { useAppTheme } from '@/theme';
 import { Icon } from '@/ui/Icon';
@@ -31,6 +32,7 @@ export function FavoriteRow({
 }: FavoriteRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { isNarrow, isLargeText } = useWindowLayout();
   const roomName = useHomeIndex().roomsById.get(control.roomId)?.name;
   const name = formatControlName(control, t);
 
@@ -38,7 +40,7 @@ export function FavoriteRow({
     <View style={styles.row}>
       <ListRow
         variant="card"
-        icon={getControlIcon(control)}
+        icon={isNarrow || isLargeText ? undefined : getControlIcon(control)}
         iconTone={getControlTone(control)}
         title={name}
         subtitle={roomName}

@@ -24,7 +24,7 @@ const DROP_ANIMATION = { damping: 40, stiffness: 400, mass: 0.4, overshootClampi
 
 export function FavoritesEditor({ controls, onDone }: FavoritesEditorProps): ReactElement {
   const { t } = useTranslation();
-  const contentStyle = useScreenContentStyle();
+  const contentStyle = useScreenContentStyle(true);
   const { playImpact } = useHaptics();
   const { moveFavorite, unpinFavorite } = useFavoriteEditing(controls);
   const [isDragging, setIsDragging] = useState(false);
@@ -32,6 +32,7 @@ export function FavoritesEditor({ controls, onDone }: FavoritesEditorProps): Rea
 
   return (
     <ScreenFrame
+      isFullWidth
       variant="root"
       title={t('dashboard.favorites.title')}
       actions={<Button variant="text" label={t('common.done')} onPress={onDone} />}

@@ -16,7 +16,7 @@ import { RoomRow } from '../RoomRow';
 export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { isWide } = useWindowLayout();
+  const { isNarrow, isWide, isLargeText } = useWindowLayout();
   const openDetail = useOpenDetail();
   const home = useSelectedHome();
 
@@ -40,7 +40,7 @@ export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): Reac
       renderItem={({ item: room }) => (
         <RoomRow
           room={room}
-          isCompact={isWide}
+          isCompact={isWide || isNarrow || isLargeText}
           onPress={() => openDetail(getRoomHref(room.id))}
           isSelected={room.id === selectedRoomId}
         />
