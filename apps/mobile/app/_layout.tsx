@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ControlPrompts } from '@/features/controls';
 import { HomeAccessGate } from '@/features/onboarding';
+import { SceneResultSheet } from '@/features/scenes';
 import { CrashScreen, RootStack } from '@/features/shell';
 import { AppearanceProvider } from '@/providers/AppearanceProvider';
 import { OverlayProvider } from '@/providers/OverlayProvider';
@@ -28,6 +29,7 @@ export default function AppRootLayout(): ReactElement {
         <OverlayProvider>
           <HomeAccessGate>
             <RootStack />
+            <SceneResultSheet />
             <ControlPrompts />
           </HomeAccessGate>
         </OverlayProvider>

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 
 import { useSelectedHome } from '@/store/hooks';
 
-/** Returns the other tabs to their first screen, since their details belong to the previous home. */
+/** Returns every tab to its first screen, since an open detail belongs to the previous home. */
 export function useResetTabsOnHomeChange(navigation: BottomTabBarProps['navigation']): void {
   const homeId = useSelectedHome()?.id;
   const previousHomeIdRef = useRef(homeId);
@@ -13,7 +13,8 @@ export function useResetTabsOnHomeChange(navigation: BottomTabBarProps['navigati
     if (previousHomeIdRef.current === homeId) return;
     previousHomeIdRef.current = homeId;
     const { routes, index } = navigation.getState();
+    const focusedRoutes = routes.slice(index, index + 1).map(({ key, name }) => ({ key, name }));
     // The navigator recreates the routes that are missing from a partial state.
-    navigation.dispatch(CommonActions.reset({ index: 0, routes: routes.slice(index, index + 1) }));
+    navigation.dispatch(CommonActions.reset({ index: 0, routes: focusedRoutes }));
   }, [homeId, navigation]);
 }

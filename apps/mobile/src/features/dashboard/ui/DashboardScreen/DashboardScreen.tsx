@@ -22,11 +22,6 @@ export function DashboardScreen(): ReactElement | null {
   return isEditing ? (
     <FavoritesEditor controls={controls} onDone={() => setIsEditing(false)} />
   ) : (
-    <HomeOverview
-      key={home.id}
-      home={home}
-      favoriteControls={controls}
-      onEdit={() => setIsEditing(true)}
-    />
+    <HomeOverview home={home} favoriteControls={controls} onEdit={() => setIsEditing(true)} />
   );
 }

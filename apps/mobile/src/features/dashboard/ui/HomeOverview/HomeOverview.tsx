@@ -54,7 +54,7 @@ export function HomeOverview({ home, favoriteControls, onEdit }: HomeOverviewPro
   const header = (
     <View onLayout={onLayout} style={styles.header}>
       <AlarmCards home={home} />
-      {hasAccessories && <SummaryCard home={home} />}
+      {hasAccessories && <SummaryCard key={home.id} home={home} />}
       {favoriteControls.length > 0 && (
         <SectionHeader
           title={t('dashboard.favorites.title')}
