@@ -1,6 +1,6 @@
 // Compiles for iOS, with React Compiler as in the app. Jest's own cache key contains the
 // checkout's path, so each new clone or worktree would spend minutes compiling React Native again.
-// The key of a dependency omits that path.
+// This key uses the relative path instead.
 const { createHash } = require('node:crypto');
 const path = require('node:path');
 
@@ -28,10 +28,10 @@ module.exports = {
     return transformer.process(source, filePath, options);
   },
   getCacheKey(source, filePath, options) {
-    if (!isDependency(filePath)) return sourceTransformer.getCacheKey(source, filePath, options);
     const relativePath = path.relative(options.config.rootDir, filePath);
     return createHash('sha1')
       .update(JSON.stringify([babelOptions, presetVersion, workletsVersion, relativePath]))
+      .update(options.instrument ? 'instrumented' : '')
       .update(source)
       .digest('hex');
   },
