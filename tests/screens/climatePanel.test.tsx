@@ -8,6 +8,17 @@ import { buildHeaterCooler, buildThermostat } from '../../dev/builders';
 import { listWrites, pressByRole, renderDetail } from '../support/renderAccessories';
 import { advanceTime } from '../support/renderApp';
 
+const mockLocale = { languageTag: 'en-GB', temperatureUnit: 'celsius' };
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useLocales: () => [mockLocale],
+}));
+
+afterEach(() => {
+  mockLocale.temperatureUnit = 'celsius';
+});
+
 const thermostat = buildThermostat('Heating', {
   targetTemperature: { value: 20, min: 10, max: 30, step: 0.5 },
 });
@@ -19,6 +30,15 @@ describe('the climate panel', () => {
     await pressByRole('button', 'Raise heating temperature');
 
     expect(listWrites(fakes)).toEqual([['targetTemperature', 20.5]]);
+  });
+
+  it("shows and steps whole degrees Fahrenheit when that is the phone's unit", async () => {
+    mockLocale.temperatureUnit = 'fahrenheit';
+    await renderDetail(thermostat);
+
+    await pressByRole('button', 'Raise heating temperature');
+
+    expect(screen.getByText('69°')).toBeOnTheScreen();
   });
 
   it('lets a screen reader adjust the dial', async () => {

@@ -17,6 +17,7 @@ export const COLOR_PRESETS: LightColor[] = [
   { hue: 135, saturation: 65 },
 ];
 
+const GREEN_HUE = 135;
 const MAX_WHITE_SATURATION = 8;
 
 /** Each name applies below its hue. Red also covers the hues above the last entry. */
@@ -38,6 +39,9 @@ export function getColorName({ hue, saturation }: LightColor): ColorName {
 
 /** A muted screen color that stands for the light's color. */
 export function getDisplayColor({ hue, saturation }: LightColor): string {
-  const lightness = Math.round(96 - saturation * 0.38);
-  return `hsl(${Math.round(hue)}, 66%, ${lightness}%)`;
+  // At equal saturation, green and yellow look far brighter than red and blue.
+  const greenness = Math.max(0, 1 - Math.abs(hue - GREEN_HUE) / 110);
+  const screenSaturation = Math.round(76 - greenness * 46);
+  const lightness = Math.round(96 - saturation * (0.38 + greenness * 0.08));
+  return `hsl(${Math.round(hue)}, ${screenSaturation}%, ${lightness}%)`;
 }

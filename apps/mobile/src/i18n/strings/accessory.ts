@@ -6,8 +6,8 @@ export const accessory = {
   unpinned: '{{name}} is no longer pinned.',
   nameAndRoom: 'Name and room',
   diagnostics: 'Diagnostics',
-  otherControls: 'Also on {{name}}',
-  readingsFooter: 'Choose a reading to see its history.',
+  otherControls: 'Also on this accessory',
+  readings: 'Readings and history',
   removed: {
     title: 'This accessory is no longer here',
     message: 'It has been removed from your home, or is no longer shared with you.',
@@ -21,7 +21,7 @@ export const accessory = {
   },
   upgrade: {
     title: 'View only on the free plan',
-    message: 'You already control your one free accessory.',
+    message: 'The free plan controls one accessory.',
     action: 'Upgrade to control',
   },
   noWarning: 'No warning',

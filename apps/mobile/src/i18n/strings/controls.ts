@@ -122,6 +122,8 @@ export const controls = {
   },
   climate: {
     now: 'Now {{temperature}}',
+    offHint: 'Choose a mode to set a temperature',
+    rangeHint: 'Heats below this range, cools above it',
     purposes: { heat: 'Heat to', cool: 'Cool to', auto: 'Set to' },
     activeHeadings: { heat: 'Heating to', cool: 'Cooling to' },
     rangeHeadings: { heat: 'Heating', cool: 'Cooling', idle: 'Keep between' },

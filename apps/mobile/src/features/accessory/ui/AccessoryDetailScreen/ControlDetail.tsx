@@ -72,9 +72,7 @@ export function ControlDetail({ control, accessory }: ControlDetailProps): React
           </RowGroup>
           {otherControls.length > 0 && (
             <>
-              <SectionHeader
-                title={t('accessory.otherControls', { name: accessory.name.trim() })}
-              />
+              <SectionHeader title={t('accessory.otherControls')} />
               <TileGrid>
                 {otherControls.map((other) => (
                   <ControlTile key={other.serviceId} control={other} subtitle="kind" />

@@ -41,7 +41,7 @@ export function ReadingRows({ accessoryId }: { accessoryId: string }): ReactElem
   if (!sensors) return null;
 
   return (
-    <RowGroup footer={t('accessory.readingsFooter')}>
+    <RowGroup title={t('accessory.readings')}>
       {sensors.map((sensor) => (
         <ReadingRow key={sensor.characteristic.id} sensor={sensor} />
       ))}

@@ -57,7 +57,7 @@ export function NameRows({ accessory, isEditable }: NameRowsProps): ReactElement
         <ListRow
           title={accessoryName}
           subtitle={t(controls.length > 1 ? 'accessory.editing.accessoryName' : 'common.name')}
-          icon="pencil-outline"
+          icon={isEditable ? 'pencil-outline' : 'tag-outline'}
           onPress={isEditable ? requestAccessoryRename : undefined}
         />
       </RowGroup>

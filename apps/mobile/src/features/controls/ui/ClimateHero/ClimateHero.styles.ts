@@ -16,7 +16,7 @@ export const useClimateHeroStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     padding: 30,
   },
-  rangeText: { fontSize: 28, lineHeight: 54 },
+  rangeText: { fontSize: 27, lineHeight: 54 },
   thumbTarget: {
     alignItems: 'center',
     height: sizes.touchTarget,
@@ -32,6 +32,13 @@ export const useClimateHeroStyles = createStylesHook(({ colors }) => ({
     width: THUMB_SIZE,
   },
   disabled: { opacity: opacity.disabled },
-  stepButtons: { alignSelf: 'center', flexDirection: 'row', gap: spacing.lg },
-  steppers: { gap: spacing.xs, marginTop: spacing.md },
+  // One height in every mode, so that the mode buttons below stay under the finger.
+  footer: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.lg,
+    minHeight: sizes.touchTarget,
+  },
+  hint: { alignSelf: 'flex-end', flexShrink: 1 },
+  steppers: { gap: spacing.xs, paddingVertical: spacing.sm },
 }));

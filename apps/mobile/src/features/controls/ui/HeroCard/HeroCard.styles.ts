@@ -1,22 +1,22 @@
-import { createStylesHook, opacity, radius, spacing, typography } from '@/theme';
+import { StyleSheet } from 'react-native';
+
+import { opacity, radius, spacing, typography } from '@/theme';
 
 const HALO_SIZE = 112;
 const BUTTON_SIZE = 88;
 
-export const useHeroCardStyles = createStylesHook(({ colors }) => ({
+export const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingBottom: spacing.xl },
   summary: { alignItems: 'center', gap: spacing.sm },
   emblem: { alignItems: 'center', height: HALO_SIZE, justifyContent: 'center', width: HALO_SIZE },
   halo: {
     borderRadius: radius.pill,
     height: HALO_SIZE,
-    opacity: 0.22,
     position: 'absolute',
     width: HALO_SIZE,
   },
   disc: {
     alignItems: 'center',
-    backgroundColor: colors.surfaceInset,
     borderRadius: radius.pill,
     height: BUTTON_SIZE,
     justifyContent: 'center',
@@ -25,4 +25,4 @@ export const useHeroCardStyles = createStylesHook(({ colors }) => ({
   // One line height for both text sizes, so that the card keeps its height as the state changes.
   state: { lineHeight: typography.display.lineHeight },
   disabled: { opacity: opacity.disabled },
-}));
+});

@@ -11,7 +11,7 @@ import { getControlIcon, getControlTone } from '../../lib/controlPresentations';
 import { useFormatContext } from '../../lib/formatContext';
 import { formatControlKind, formatControlState } from '../../lib/formatControl';
 import { useLiveControlState } from '../../lib/useLiveControlState';
-import { useHeroCardStyles } from './HeroCard.styles';
+import { styles } from './HeroCard.styles';
 import { HeroEmblem } from './HeroEmblem';
 
 interface HeroCardProps {
@@ -28,10 +28,13 @@ const MAX_DISPLAY_LENGTH = 9;
 export function HeroCard({ control, renderEmblem, children }: HeroCardProps): ReactElement {
   const context = useFormatContext();
   const { t } = context;
-  const styles = useHeroCardStyles();
   const roomName = useHomeIndex().roomsById.get(control.roomId)?.name;
   const state = useLiveControlState(control);
-  const tone = state.isActive && !state.isStale ? getControlTone(control, state) : undefined;
+  const controlTone = getControlTone(control, state);
+  const isKnown = !state.isStale && state.status !== 'unknown';
+  // Red marks an alarm, so an alarm sensor at rest is neutral.
+  const restingTone = isKnown && controlTone !== 'danger' ? controlTone : 'neutral';
+  const tone = state.isActive && isKnown ? controlTone : undefined;
   const stateText = formatControlState(control, state, context);
   const showsLevel = state.status === 'on' && Boolean(state.level);
   const description = showsLevel ? t('controls.statuses.on') : formatControlKind(control, t);
@@ -40,7 +43,13 @@ export function HeroCard({ control, renderEmblem, children }: HeroCardProps): Re
   return (
     <Card tone={tone} style={styles.card}>
       <View style={styles.summary}>
-        {renderEmblem?.(tone) ?? <HeroEmblem icon={getControlIcon(control, state)} tone={tone} />}
+        {renderEmblem?.(tone) ?? (
+          <HeroEmblem
+            icon={getControlIcon(control, state)}
+            tone={tone ?? restingTone}
+            isSolid={tone !== undefined}
+          />
+        )}
         <View accessible testID="control-state">
           <AppText
             variant={stateText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}

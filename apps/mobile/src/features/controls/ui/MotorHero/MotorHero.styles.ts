@@ -1,12 +1,12 @@
-import { createStylesHook, radius, spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
 export const useMotorHeroStyles = createStylesHook(({ colors }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexBasis: 110, flexGrow: 1 },
   frame: {
     backgroundColor: colors.surface,
-    borderRadius: radius.control,
-    borderWidth: 4,
+    borderRadius: spacing.sm,
+    borderWidth: 3,
     height: 124,
     marginVertical: spacing.xs,
     overflow: 'hidden',
@@ -14,5 +14,5 @@ export const useMotorHeroStyles = createStylesHook(({ colors }) => ({
     width: 132,
   },
   slats: { flex: 1, gap: 3 },
-  slat: { borderRadius: 4, flex: 1 },
+  slat: { borderRadius: spacing.xxs, flex: 1 },
 }));

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getControlState, getTapWrite, getToggleWrite } from '@/domain/control/controlRules';
+import { getToggleWrite } from '@/domain/control/controlRules';
+import type { ControlKind } from '@/domain/control/types';
 import { useHaptics } from '@/hooks/useHaptics';
 import { Button } from '@/ui/Button';
 
@@ -12,22 +13,31 @@ import { BlindDrawing } from './BlindDrawing';
 import { useMotorHeroStyles } from './MotorHero.styles';
 
 const LOCK_BUTTONS = [
-  { verb: 'lock', isActive: false },
-  { verb: 'unlock', isActive: true },
+  { verb: 'lock', icon: 'lock-outline', isActive: false },
+  { verb: 'unlock', icon: 'lock-open-variant-outline', isActive: true },
 ] as const;
 
 const OPENING_BUTTONS = [
-  { verb: 'close', isActive: false },
-  { verb: 'open', isActive: true },
+  { verb: 'close', icon: 'arrow-collapse-down', isActive: false },
+  { verb: 'open', icon: 'arrow-collapse-up', isActive: true },
 ] as const;
+
+const DOOR_BUTTONS = [
+  { verb: 'close', icon: 'door-closed', isActive: false },
+  { verb: 'open', icon: 'door-open', isActive: true },
+] as const;
+
+function getButtons(kind: ControlKind) {
+  if (kind === 'lock') return LOCK_BUTTONS;
+  return kind === 'door' ? DOOR_BUTTONS : OPENING_BUTTONS;
+}
 
 /** Offers both directions, since a jammed, stopped or partly open control can need either. */
 export function MotorHero({ binding }: BindingProps): ReactElement {
   const { t } = useTranslation();
   const styles = useMotorHeroStyles();
   const { playImpact } = useHaptics();
-  const { control, values } = binding;
-  const tapWrite = getTapWrite(control, getControlState(control, values));
+  const { control } = binding;
   const position = readRole(binding, 'current') ?? readRole(binding, 'target');
 
   return (
@@ -40,13 +50,14 @@ export function MotorHero({ binding }: BindingProps): ReactElement {
       }
     >
       <View style={styles.buttons}>
-        {(control.kind === 'lock' ? LOCK_BUTTONS : OPENING_BUTTONS).map(({ verb, isActive }) => {
+        {getButtons(control.kind).map(({ verb, icon, isActive }) => {
           const write = getToggleWrite(control, isActive);
           return (
             <Button
               key={verb}
               label={t(`controls.verbs.${verb}`)}
-              variant={write?.value === tapWrite?.value ? 'primary' : 'secondary'}
+              icon={icon}
+              variant="secondary"
               isDisabled={binding.isDisabled || write === null}
               onPress={() => {
                 playImpact();

@@ -29,7 +29,12 @@ export function PowerHero({ binding }: BindingProps): ReactElement {
           disabled={isDisabled}
           onPress={togglePower}
         >
-          <HeroEmblem icon="power" tone={tone} isDisabled={isDisabled} />
+          <HeroEmblem
+            icon="power"
+            tone={tone ?? 'neutral'}
+            isSolid={tone !== undefined}
+            isDisabled={isDisabled}
+          />
         </Touchable>
       )}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getControlState } from '@/domain/control/controlRules';
 import type { Role } from '@/domain/control/types';
 import { getValueRange } from '@/domain/value/valueRange';
 import { LabeledSlider } from '@/ui/LabeledSlider';
@@ -66,7 +67,7 @@ export function RoleSlider({
       formatValue={(sliderValue) => formatValue(orientValue(sliderValue))}
       onChange={isContinuous && !binding.isDraft ? (next) => writeValue(next, true) : undefined}
       onCommit={(next) => writeValue(next, false)}
-      tone={getControlTone(binding.control)}
+      tone={getControlTone(binding.control, getControlState(binding.control, binding.values))}
       gradient={gradient}
       isDisabled={!isRoleEditable(binding, role)}
       testID={`slider-${role}`}
