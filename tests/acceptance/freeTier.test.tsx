@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
 
 test('acceptance check 2: the first lamp switches, and the second opens the paywall', async () => {
   const { fakes, getPathname } = await renderApp({ fixture: 'free-tier' });
@@ -22,12 +23,10 @@ test('acceptance check 3: a free accessory chosen 2 days ago can change in 5 day
     url: '/settings',
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Free accessory, Reading lamp' }));
-  fireEvent.press(screen.getByRole('radio', { name: /^Pendant/ }));
-  await advanceTime();
+  await pressByRole('button', 'Free accessory, Reading lamp');
+  await pressByRole('radio', /^Pendant/);
   expect(screen.getByText('Next change allowed in 5 days')).toBeOnTheScreen();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Not now' }));
-  await advanceTime(500);
+  await pressByRole('button', 'Not now');
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^Reading lamp/);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -6,19 +6,14 @@ import {
   type RenderAppOptions,
   type RenderedApp,
 } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
 
 const SUBSCRIBE_LABEL = 'Subscribe for £14.99 a year';
-
-async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-  await advanceTime();
-}
 
 /** Opens the paywall from Settings on the free plan. */
 async function openPaywall(options: RenderAppOptions = {}): Promise<RenderedApp> {
   const app = await renderApp({ fixture: 'free-tier-chosen', url: '/settings', ...options });
-  await press('Upgrade to Pro');
+  await pressByRole('button', 'Upgrade to Pro');
   return app;
 }
 
@@ -74,7 +69,7 @@ describe('plans', () => {
     expect(screen.getByText('Plans could not be loaded')).toBeOnTheScreen();
 
     fakes.billing.isOffline = false;
-    await press('Try again');
+    await pressByRole('button', 'Try again');
 
     expect(screen.getByRole('button', { name: SUBSCRIBE_LABEL })).toBeEnabled();
   });
@@ -82,7 +77,7 @@ describe('plans', () => {
   test('offers a subscriber only Lifetime', async () => {
     await renderApp({ fixture: 'healthy', plan: 'weekly', url: '/settings' });
 
-    await press('Switch to Lifetime');
+    await pressByRole('button', 'Switch to Lifetime');
 
     expect(screen.getByRole('radio')).toHaveAccessibleName(/^Lifetime/);
   });
@@ -98,8 +93,8 @@ describe('purchase', () => {
   test('buys the selected plan', async () => {
     const { fakes } = await openPaywall();
 
-    await press(/^Lifetime/, 'radio');
-    await press('Buy for £39.99');
+    await pressByRole('radio', /^Lifetime/);
+    await pressByRole('button', 'Buy for £39.99');
 
     expect(fakes.billing.recordedPurchases).toEqual(['lifetime']);
   });
@@ -107,7 +102,7 @@ describe('purchase', () => {
   test('returns to the previous screen as Pro', async () => {
     const { getPathname } = await openPaywall();
 
-    await press(SUBSCRIBE_LABEL);
+    await pressByRole('button', SUBSCRIBE_LABEL);
 
     expect(getPathname()).toBe('/settings');
     expect(screen.getByRole('heading', { name: 'Porchlight Pro' })).toBeOnTheScreen();
@@ -117,8 +112,8 @@ describe('purchase', () => {
     const { fakes } = await openPaywall();
     fakes.billing.latencyMs = 1000;
 
-    await press(SUBSCRIBE_LABEL);
-    await press(SUBSCRIBE_LABEL);
+    await pressByRole('button', SUBSCRIBE_LABEL);
+    await pressByRole('button', SUBSCRIBE_LABEL);
 
     expect(fakes.billing.recordedPurchases).toHaveLength(1);
   });
@@ -126,9 +121,9 @@ describe('purchase', () => {
   test('does not navigate when it completes after the paywall was closed', async () => {
     const { fakes, getPathname } = await openPaywall();
     fakes.billing.latencyMs = 1000;
-    await press(SUBSCRIBE_LABEL);
+    await pressByRole('button', SUBSCRIBE_LABEL);
 
-    await press('Close');
+    await pressByRole('button', 'Close');
     await advanceTime(1000);
 
     expect(getPathname()).toBe('/settings');
@@ -137,7 +132,7 @@ describe('purchase', () => {
   test('changes nothing when it is canceled', async () => {
     await openPaywall({ prepare: ({ billing }) => (billing.purchaseOutcome = 'canceled') });
 
-    await press(SUBSCRIBE_LABEL);
+    await pressByRole('button', SUBSCRIBE_LABEL);
 
     expect(screen.getByRole('button', { name: SUBSCRIBE_LABEL })).toBeEnabled();
     expect(screen.queryByRole('alert')).toBeNull();
@@ -146,7 +141,7 @@ describe('purchase', () => {
   test('explains that it awaits approval', async () => {
     await openPaywall({ prepare: ({ billing }) => (billing.purchaseOutcome = 'pending') });
 
-    await press(SUBSCRIBE_LABEL);
+    await pressByRole('button', SUBSCRIBE_LABEL);
 
     expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
   });
@@ -155,7 +150,7 @@ describe('purchase', () => {
     const { fakes, getPathname } = await openPaywall({
       prepare: ({ billing }) => (billing.purchaseOutcome = 'pending'),
     });
-    await press(SUBSCRIBE_LABEL);
+    await pressByRole('button', SUBSCRIBE_LABEL);
 
     await act(async () => fakes.billing.approvePendingPurchase());
 
@@ -170,7 +165,7 @@ describe('purchase', () => {
   ] as const)('explains the failure "%s"', async (reason, expectedMessage) => {
     await openPaywall({ prepare: ({ billing }) => (billing.purchaseOutcome = reason) });
 
-    await press(SUBSCRIBE_LABEL);
+    await pressByRole('button', SUBSCRIBE_LABEL);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
@@ -178,8 +173,8 @@ describe('purchase', () => {
   test('keeps the free plan after a failure', async () => {
     await openPaywall({ prepare: ({ billing }) => (billing.purchaseOutcome = 'unknown') });
 
-    await press(SUBSCRIBE_LABEL);
-    await press('Close');
+    await pressByRole('button', SUBSCRIBE_LABEL);
+    await pressByRole('button', 'Close');
 
     expect(screen.getByRole('heading', { name: 'Free plan' })).toBeOnTheScreen();
   });
@@ -190,7 +185,7 @@ describe('restore', () => {
     const { fakes } = await openPaywall();
     fakes.billing.entitlement = { status: 'active', plan: 'lifetime', expiresAt: null };
 
-    await press('Restore purchases');
+    await pressByRole('button', 'Restore purchases');
 
     expect(screen.getByRole('heading', { name: 'Porchlight Pro' })).toBeOnTheScreen();
   });
@@ -198,7 +193,7 @@ describe('restore', () => {
   test('says when there is nothing to restore', async () => {
     await openPaywall();
 
-    await press('Restore purchases');
+    await pressByRole('button', 'Restore purchases');
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
@@ -206,7 +201,7 @@ describe('restore', () => {
   test('shows no message when the sign-in is canceled', async () => {
     await openPaywall({ prepare: ({ billing }) => (billing.restoreOutcome = 'canceled') });
 
-    await press('Restore purchases');
+    await pressByRole('button', 'Restore purchases');
 
     expect(screen.queryByText(/Nothing to restore|could not be restored/)).toBeNull();
   });
@@ -218,7 +213,7 @@ test.each([
 ])('opens %s inside the app', async (linkName, expectedHeading) => {
   await openPaywall();
 
-  await press(linkName);
+  await pressByRole('button', linkName);
 
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });

@@ -6,16 +6,12 @@ import {
   type RenderAppOptions,
   type RenderedApp,
 } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 function openSettings(options: RenderAppOptions): Promise<RenderedApp> {
   return renderApp({ fixture: 'healthy', url: '/settings', ...options });
-}
-
-async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 function queryPlanHeading(name: 'Porchlight Pro' | 'Free plan') {
@@ -26,13 +22,13 @@ describe('plan', () => {
   test('shows the date until which a subscription is paid', async () => {
     await openSettings({ plan: 'weekly', now: new Date(2027, 0, 10, 12) });
 
-    expect(screen.getByText('Weekly plan, paid until 17 January 2027.')).toBeOnTheScreen();
+    expect(screen.getByText(/Paid until 17 January 2027/)).toBeOnTheScreen();
   });
 
   test('opens the subscription management of the store', async () => {
     const { fakes } = await openSettings({ plan: 'annual' });
 
-    await press('Manage subscription');
+    await pressByRole('button', 'Manage subscription');
 
     expect(fakes.billing.manageSubscriptionCount).toBe(1);
   });
@@ -40,7 +36,7 @@ describe('plan', () => {
   test('confirms a restore', async () => {
     await openSettings({ plan: 'lifetime' });
 
-    await press('Restore purchases');
+    await pressByRole('button', 'Restore purchases');
 
     expect(screen.getByText('Purchases restored')).toBeOnTheScreen();
   });
@@ -49,7 +45,7 @@ describe('plan', () => {
     const { fakes } = await openSettings({ plan: 'annual' });
     fakes.billing.isOffline = true;
 
-    await press('Restore purchases');
+    await pressByRole('button', 'Restore purchases');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Purchases could not be restored/);
     expect(queryPlanHeading('Porchlight Pro')).toBeOnTheScreen();
@@ -98,10 +94,9 @@ describe('free accessory', () => {
   test('can be changed after 7 days', async () => {
     await openSettings({ plan: null, freeChoice: { accessoryId: 'reading-lamp', daysAgo: 7 } });
 
-    await press('Free accessory, Reading lamp');
-    await press(/^Pendant/, 'radio');
-    await press('Use this accessory');
-    await advanceTime(500);
+    await pressByRole('button', 'Free accessory, Reading lamp');
+    await pressByRole('radio', /^Pendant/);
+    await pressByRole('button', 'Use this accessory');
 
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^Pendant/);
   });
@@ -109,9 +104,8 @@ describe('free accessory', () => {
   test('is not changed when the confirmation is canceled', async () => {
     await openSettings({ plan: null, url: '/settings/free-accessory' });
 
-    await press(/^Pendant/, 'radio');
-    await press('Cancel');
-    await advanceTime(500);
+    await pressByRole('radio', /^Pendant/);
+    await pressByRole('button', 'Cancel');
 
     expect(screen.getByRole('radio', { name: /^Pendant/ })).not.toBeChecked();
   });
@@ -143,9 +137,17 @@ describe('free accessory', () => {
 test('the temperature unit applies to the Dashboard after a relaunch', async () => {
   const { relaunch } = await openSettings({});
 
-  await press('°F', 'radio');
+  await pressByRole('radio', '°F');
   await relaunch('/');
 
   // The living room sensor reads 21.5 °C.
   expect(screen.getByText('71°')).toBeOnTheScreen();
+});
+
+test('the health row opens Home health', async () => {
+  const { getPathname } = await openSettings({ fixture: 'unhealthy' });
+
+  await pressByRole('button', /^Home health, \d+ things need attention$/);
+
+  expect(getPathname()).toBe('/health');
 });

@@ -1,19 +1,17 @@
 export const settings = {
   title: 'Settings',
-  home: {
-    title: 'Home',
-    health: 'Home health',
+  health: {
+    title: 'Home health',
     attention_zero: 'Nothing needs attention',
     attention_one: '{{count}} thing needs attention',
     attention_other: '{{count}} things need attention',
   },
   temperature: {
-    title: 'Temperature',
-    unit: 'Temperature unit',
+    title: 'Temperature unit',
     system: 'System',
     celsius: '°C',
     fahrenheit: '°F',
-    hint: 'System follows the unit that this device uses.',
+    hint: 'System follows this device’s setting.',
   },
   about: {
     title: 'About',

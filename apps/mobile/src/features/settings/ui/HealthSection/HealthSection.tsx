@@ -12,12 +12,12 @@ export function HealthSection(): ReactElement {
   const attentionCount = useAttentionCount();
 
   return (
-    <RowGroup title={t('settings.home.title')}>
+    <RowGroup>
       <ListRow
         icon="heart-pulse"
         iconTone={attentionCount > 0 ? 'lighting' : 'success'}
-        title={t('settings.home.health')}
-        subtitle={t('settings.home.attention', { count: attentionCount })}
+        title={t('settings.health.title')}
+        subtitle={t('settings.health.attention', { count: attentionCount })}
         onPress={() => router.push('/health')}
       />
     </RowGroup>

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useStores } from '@/store/contexts';
 import { useRecordValue } from '@/store/hooks';
-import { RowGroup } from '@/ui/RowGroup';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
 import { SegmentedChips } from '@/ui/SegmentedChips';
-
-import { styles } from './TemperatureSetting.styles';
 
 const UNIT_PREFERENCES = ['system', 'celsius', 'fahrenheit'] as const;
 
@@ -17,18 +15,20 @@ export function TemperatureSetting(): ReactElement {
   const { temperatureUnit } = useRecordValue(preferences.record);
 
   return (
-    <RowGroup title={t('settings.temperature.title')} footer={t('settings.temperature.hint')}>
-      <View style={styles.options}>
-        <SegmentedChips
-          label={t('settings.temperature.unit')}
-          options={UNIT_PREFERENCES.map((value) => ({
-            value,
-            label: t(`settings.temperature.${value}`),
-          }))}
-          value={temperatureUnit}
-          onChange={(value) => void preferences.setTemperatureUnit(value)}
-        />
-      </View>
-    </RowGroup>
+    <Card>
+      <AppText variant="label">{t('settings.temperature.title')}</AppText>
+      <SegmentedChips
+        label={t('settings.temperature.title')}
+        options={UNIT_PREFERENCES.map((value) => ({
+          value,
+          label: t(`settings.temperature.${value}`),
+        }))}
+        value={temperatureUnit}
+        onChange={(value) => void preferences.setTemperatureUnit(value)}
+      />
+      <AppText variant="caption" tone="secondary">
+        {t('settings.temperature.hint')}
+      </AppText>
+    </Card>
   );
 }
