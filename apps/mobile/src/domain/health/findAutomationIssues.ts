@@ -37,13 +37,12 @@ function findConflict(
   first: ScheduledAutomation,
   second: ScheduledAutomation,
 ): HealthIssue[] {
-  const { time, days } = first.schedule;
-  if (!days.some((day) => second.schedule.days.includes(day))) return [];
+  if (!first.schedule.days.some((day) => second.schedule.days.includes(day))) return [];
   const accessory = findContestedAccessory(index, first.automation, second.automation);
   if (!accessory) return [];
   const id = `automationConflict:${first.automation.id}:${second.automation.id}`;
   const automations: [Automation, Automation] = [first.automation, second.automation];
-  return [{ id, type: 'automationConflict', automations, accessory, time }];
+  return [{ id, type: 'automationConflict', automations, accessory }];
 }
 
 function findConflicts(index: HomeIndex, automations: Automation[]): HealthIssue[] {

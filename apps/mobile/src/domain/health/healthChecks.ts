@@ -69,11 +69,11 @@ function createAccessoryChecks(index: HomeIndex, accessory: Accessory): HealthCh
     CharacteristicType.filterChangeIndication,
   );
   return [
-    ...sensors
-      .filter(({ kind }) => isAlarmKind(kind))
-      .flatMap(({ kind, characteristic }) =>
-        createValueCheck({ type: 'alarm', accessory, sensorKind: kind }, [characteristic]),
-      ),
+    ...sensors.flatMap(({ kind, characteristic }) =>
+      isAlarmKind(kind)
+        ? createValueCheck({ type: 'alarm', accessory, sensorKind: kind }, [characteristic])
+        : [],
+    ),
     ...controls.flatMap((control) => createControlChecks(accessory, control)),
     ...createValueCheck({ type: 'lowBattery', accessory }, batteryFlags),
     ...createValueCheck({ type: 'filter', accessory }, filterFlags),

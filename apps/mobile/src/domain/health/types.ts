@@ -1,10 +1,10 @@
 import type { BlockedReason } from '@/domain/automation/automationRules';
 import type { Control } from '@/domain/control/types';
 import type { Accessory, Automation } from '@/domain/home/types';
-import type { SensorKind } from '@/domain/sensor/sensorKinds';
+import type { AlarmKind } from '@/domain/sensor/sensorKinds';
 
 export type AccessoryIssue = { accessory: Accessory } & (
-  | { type: 'alarm'; sensorKind: SensorKind }
+  | { type: 'alarm'; sensorKind: AlarmKind }
   | { type: 'triggered' | 'jammed' | 'obstructed'; control: Control }
   | { type: 'bridgeDown'; bridgedAccessories: Accessory[] }
   | { type: 'noResponse' | 'lowBattery' | 'filter' }
@@ -16,8 +16,6 @@ export type AutomationIssue =
       type: 'automationConflict';
       automations: [Automation, Automation];
       accessory: Accessory;
-      /** "HH:mm". */
-      time: string;
     };
 
 /** `id` is unique within a home, and stays the same while the issue lasts. */

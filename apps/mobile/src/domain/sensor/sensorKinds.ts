@@ -40,7 +40,9 @@ export type SensorKind = keyof typeof SENSOR_DEFINITIONS;
 
 export const SENSOR_KINDS = Object.keys(SENSOR_DEFINITIONS) as SensorKind[];
 
-export function isAlarmKind(kind: SensorKind): boolean {
+export type AlarmKind = Extract<SensorKind, 'smoke' | 'carbonMonoxide' | 'leak'>;
+
+export function isAlarmKind(kind: SensorKind): kind is AlarmKind {
   return SENSOR_DEFINITIONS[kind].scale === 'alarm';
 }
 

@@ -1,1 +1,2 @@
 export { useAttentionCount } from './lib/useHealthIssues';
+export { HealthScreen } from './ui/HealthScreen';

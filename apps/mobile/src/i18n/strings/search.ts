@@ -18,6 +18,4 @@ export const search = {
   noResultsTitle: 'Nothing found',
   noResultsMessage: 'Check the spelling, or try a room or a kind of accessory.',
   noFilterResultsMessage: 'No accessory is in that state at the moment.',
-  resultCount_one: '1 result',
-  resultCount_other: '{{count}} results',
 } as const;

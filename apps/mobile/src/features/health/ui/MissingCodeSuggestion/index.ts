@@ -1,0 +1,1 @@
+export { MissingCodeSuggestion } from './MissingCodeSuggestion';

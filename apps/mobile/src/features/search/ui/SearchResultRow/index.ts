@@ -1,0 +1,1 @@
+export { SearchResultRow } from './SearchResultRow';
