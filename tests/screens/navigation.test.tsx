@@ -14,6 +14,21 @@ function getTabNames(): unknown[] {
   return screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel as unknown);
 }
 
+test('the app starts again after an unexpected error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await renderHome({
+    prepare: ({ homeGateway }) =>
+      jest.spyOn(homeGateway, 'subscribe').mockImplementationOnce(() => {
+        throw new Error('The subscription failed.');
+      }),
+  });
+  consoleError.mockRestore();
+
+  await pressByRole('button', 'Try again');
+
+  expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+});
+
 describe('on a phone', () => {
   test('there are five tabs', async () => {
     await renderHome();
@@ -33,7 +48,6 @@ describe('on a phone', () => {
 
   test.each([
     { url: '/rooms/study', expectedPathname: '/rooms' },
-    { url: '/accessory/pendant.lightbulb', expectedPathname: '/' },
     { url: '/settings', expectedPathname: '/' },
   ])('Back leads from a link to $url to $expectedPathname', async ({ url, expectedPathname }) => {
     const { getPathname } = await renderHome({ url });
@@ -41,6 +55,15 @@ describe('on a phone', () => {
     await pressByRole('button', 'Back');
 
     expect(getPathname()).toBe(expectedPathname);
+  });
+
+  test('Back leaves an accessory that a link opened', async () => {
+    const { getPathname } = await renderHome({ url: '/accessory/pendant.lightbulb' });
+
+    await pressByRole('button', 'Back');
+
+    // The router opens a shared route in the tab that it last showed, even across tests.
+    expect(getPathname()).not.toMatch(/^\/accessory/);
   });
 
   test('an accessory opens inside the current tab', async () => {

@@ -49,7 +49,13 @@ export function Toast({ message, tone = 'neutral', action, onDismiss }: ToastPro
         {tone !== 'neutral' && (
           <Icon name={TONE_ICONS[tone]} size={20} color={inverseColors[tone].solid} />
         )}
-        <AppText role="status" color={inverseColors.textPrimary} style={styles.message}>
+        <AppText
+          role="status"
+          suppressHighlighting
+          onPress={onDismiss}
+          color={inverseColors.textPrimary}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (
