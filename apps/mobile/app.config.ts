@@ -3,6 +3,8 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { withColorAssets } from './plugins/withColorAssets';
+import { withCompanionTargets } from './plugins/withCompanionTargets';
 import { palettes } from './src/theme/tokens';
 
 // Both settings are described in docs/device-build.md.
@@ -33,6 +35,7 @@ const config: ExpoConfig = {
     infoPlist: {
       NSHomeKitUsageDescription:
         'Porchlight uses your home data to show and control your accessories, scenes and automations.',
+      PorchlightAppGroup: appGroup,
       RCTAsyncStorageExcludeFromBackup: false,
     },
     // Includes the reasons of the dependencies, since the manifests of static pods can be missed.
@@ -43,7 +46,7 @@ const config: ExpoConfig = {
       NSPrivacyAccessedAPITypes: [
         {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
         },
         {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
@@ -69,7 +72,10 @@ const config: ExpoConfig = {
         image: './assets/images/splash.png',
         imageWidth: 160,
         backgroundColor: palettes.light.background,
-        dark: { image: './assets/images/splash.png', backgroundColor: palettes.dark.background },
+        dark: {
+          image: './assets/images/splash-dark.png',
+          backgroundColor: palettes.dark.background,
+        },
       },
     ],
     [
@@ -83,8 +89,13 @@ const config: ExpoConfig = {
       'expo-local-authentication',
       { faceIDPermission: 'Porchlight uses Face ID to reveal your setup codes.' },
     ],
+    '@bacons/apple-targets',
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: {
+    typedRoutes: true,
+    reactCompiler: true,
+    inlineModules: { watchedDirectories: ['modules/porchlight-companion'] },
+  },
 };
 
-export default config;
+export default withColorAssets(withCompanionTargets(config, { appGroup }));
