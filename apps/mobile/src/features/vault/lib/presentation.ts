@@ -30,12 +30,10 @@ function formatLink(index: HomeIndex, summary: SetupCodeSummary, t: TFunction): 
   if (!getLinkedAccessory(index, summary)) {
     return t('vault.list.missingAccessory', { name: accessoryName });
   }
-  return accessoryName === summary.label
-    ? t('vault.list.linkedInRoom', { room: roomName })
-    : accessoryName;
+  return accessoryName === summary.label ? roomName : accessoryName;
 }
 
-/** "HomeKit · Front door" */
+/** "HomeKit · Front door". The room replaces an accessory name that would repeat the label. */
 export function formatCodeSubtitle(
   index: HomeIndex,
   summary: SetupCodeSummary,

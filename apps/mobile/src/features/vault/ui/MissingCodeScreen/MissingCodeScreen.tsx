@@ -15,7 +15,7 @@ export function MissingCodeScreen(): ReactElement {
   const { status } = useVaultState();
 
   return (
-    <ScrollScreen title="" variant="detail">
+    <ScrollScreen title={t('vault.detail.title')} variant="detail">
       {status === 'ready' ? (
         <EmptyState
           icon="qrcode-remove"

@@ -6,7 +6,8 @@ import { palettes } from '@/theme/tokens';
 
 import { styles } from './ScannerScreen.styles';
 
-const SIZE = 208;
+/** Of the preview's shorter side. */
+const SIZE = '62%';
 const CORNERS_PATH = [
   'M2 22V12A10 10 0 0 1 12 2H22',
   'M78 2H88A10 10 0 0 1 98 12V22',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useVaultState } from '@/store/vault/hooks';
@@ -11,6 +12,7 @@ import { VaultStatus } from '../VaultStatus';
 
 /** The tab's first screen: the list on a phone, and the first code beside the list when wide. */
 export function VaultScreen(): ReactElement {
+  const { t } = useTranslation();
   const { isWide } = useWindowLayout();
   const [firstSummary] = useVaultState().summaries;
   const unlock = useVaultUnlock();
@@ -18,7 +20,7 @@ export function VaultScreen(): ReactElement {
   if (!isWide) return <SetupCodeList />;
   if (firstSummary) return <SetupCodeDetail summary={firstSummary} unlock={unlock} />;
   return (
-    <ScrollScreen title="" variant="root">
+    <ScrollScreen title={t('vault.list.statusTitle')} variant="root">
       <VaultStatus />
     </ScrollScreen>
   );
