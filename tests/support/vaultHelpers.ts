@@ -5,14 +5,12 @@ import { createSetupCodeRepository } from '@/store/vault/createSetupCodeReposito
 
 import { buildHome, buildLight } from '../../dev/builders';
 import {
-  advanceTime,
   renderApp,
   type AppFakes,
   type RenderAppOptions,
   type RenderedApp,
 } from './renderApp';
-
-const SHEET_ANIMATION_MS = 500;
+import { pressByRole } from './screenActions';
 
 /** Renders the app on a home with one light, "Lamp", and `codes` in the vault. */
 export function renderVault(
@@ -36,10 +34,8 @@ export async function readStoredCodes({ secureStorage }: AppFakes): Promise<Setu
   return (await createSetupCodeRepository(secureStorage).loadCodes()).codes;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-  await advanceTime(SHEET_ANIMATION_MS);
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name);
 }
 
 export function fillField(label: string, text: string): void {
