@@ -5,7 +5,7 @@ import type { Scenario } from '../Scenario';
 const TEMPERATURE_PATH = '/history/living-room-sensor.temperatureSensor.currentTemperature';
 const MOTION_PATH = '/history/living-room-sensor.motionSensor.motionDetected';
 
-function selectRange(name: string): (page: Page) => Promise<void> {
+function selectChip(name: string): (page: Page) => Promise<void> {
   return (page) => page.getByRole('radio', { name }).click();
 }
 
@@ -18,14 +18,14 @@ export const scenarios: Scenario[] = [
     path: '/sensors',
     steps: (page) => page.getByRole('button', { name: /^Temperature, Living Room/ }).click(),
   },
-  { name: 'chart-week', path: TEMPERATURE_PATH, steps: selectRange('7 d') },
+  { name: 'chart-week', path: TEMPERATURE_PATH, steps: selectChip('7 d') },
   {
     name: 'chart-month',
     path: '/history/air-monitor.airQualitySensor.vocDensity',
-    steps: selectRange('30 d'),
+    steps: selectChip('30 d'),
   },
   { name: 'chart-motion', path: MOTION_PATH },
-  { name: 'chart-motion-week', path: MOTION_PATH, steps: selectRange('7 d') },
+  { name: 'chart-motion-week', path: MOTION_PATH, steps: selectChip('7 d') },
   { name: 'chart-air-quality', path: '/history/air-monitor.airQualitySensor.airQuality' },
   { name: 'chart-new-sensor', path: '/history/leak-sensor.temperatureSensor.currentTemperature' },
   { name: 'chart-long-names', fixture: 'long-names', path: TEMPERATURE_PATH },
@@ -45,12 +45,23 @@ export const scenarios: Scenario[] = [
     name: 'chart-load-failure',
     path: TEMPERATURE_PATH,
     steps: async (page) => {
-      await page.evaluate(() =>
-        fakes.keyValueStorage.failReads((key) => key.startsWith('history:')),
-      );
-      await selectRange('7 d')(page);
+      await page.evaluate(() => {
+        fakes.keyValueStorage.multiGet = () => Promise.reject(new Error('Injected read failure'));
+      });
+      await selectChip('7 d')(page);
     },
   },
+  {
+    name: 'chart-loading',
+    path: TEMPERATURE_PATH,
+    steps: async (page) => {
+      await page.evaluate(() => {
+        fakes.keyValueStorage.multiGet = () => new Promise(() => undefined);
+      });
+      await selectChip('7 d')(page);
+    },
+  },
+  { name: 'retention-confirmation', path: '/settings', steps: selectChip('7 days') },
   { name: 'sensors-alarms', fixture: 'unhealthy', path: '/sensors' },
   { name: 'chart-missing-sensor', path: '/history/removed' },
 ];

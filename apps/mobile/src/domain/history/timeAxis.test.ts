@@ -15,6 +15,6 @@ test('a week has a tick at each local midnight', () => {
   expect(getTickDates('week')).toEqual([4, 5, 6, 7, 8, 9, 10].map((day) => new Date(2027, 0, day)));
 });
 
-test('a month has a tick every seven days, except at its edge', () => {
-  expect(getTickDates('month').map((date) => date.getDate())).toEqual([13, 20, 27, 3]);
+test('a month has a tick every six days, except at its edge', () => {
+  expect(getTickDates('month').map((date) => date.getDate())).toEqual([17, 23, 29, 4]);
 });

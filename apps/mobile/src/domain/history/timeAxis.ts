@@ -2,7 +2,7 @@ import type { ChartRange } from './chartRanges';
 import { isWithinSpan } from './coverage';
 import type { TimeSpan } from './types';
 
-const TICK_INTERVAL_HOURS: Record<ChartRange, number> = { day: 6, week: 24, month: 7 * 24 };
+const TICK_INTERVAL_HOURS: Record<ChartRange, number> = { day: 6, week: 24, month: 6 * 24 };
 
 /** The label of a tick at an edge would be pushed inward, against the next label. */
 const TICK_MARGIN_RATIO = 0.04;

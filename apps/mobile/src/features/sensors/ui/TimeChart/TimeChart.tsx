@@ -2,7 +2,7 @@ import { useFont } from '@shopify/react-native-skia';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { CartesianChart, type CartesianChartRenderArg, type ChartBounds } from 'victory-native';
+import { CartesianChart, type ChartBounds, type PointsArray } from 'victory-native';
 
 import type { ChartRange } from '@/domain/history/chartRanges';
 import { getTimeTicks } from '@/domain/history/timeAxis';
@@ -23,7 +23,13 @@ const Y_KEYS: 'y'[] = ['y'];
 /** A null `y` breaks a line. It is a type alias because victory-native needs an index signature. */
 export type ChartPoint = { timeMs: number; y: number | null };
 
-export type ChartGeometry = CartesianChartRenderArg<ChartPoint, 'y'>;
+/** Each scale converts a data coordinate to a canvas coordinate. */
+export interface ChartGeometry {
+  xScale: (timeMs: number) => number;
+  yScale: (y: number) => number;
+  chartBounds: ChartBounds;
+  points: { y: PointsArray };
+}
 
 interface TimeChartProps {
   points: ChartPoint[];
@@ -36,7 +42,7 @@ interface TimeChartProps {
   summary: string;
   cursor: { timeMs: number; label: string };
   onScrub: (timeMs: number) => void;
-  /** Drawn above the cursor line, and not clipped to the plot area. */
+  /** Returns Skia elements, which are drawn above the cursor line. */
   renderSeries: (geometry: ChartGeometry) => ReactNode;
 }
 
@@ -74,6 +80,19 @@ export function TimeChart({
     Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onEnd(scrubTo),
   );
 
+  // Drawn outside the chart's clip, which would halve the dot of the newest reading.
+  const renderContent = (geometry: ChartGeometry): ReactElement => (
+    <>
+      <CursorLine
+        x={geometry.xScale(cursor.timeMs)}
+        top={spacing.xs}
+        bottom={geometry.yScale(Math.min(...yTicks))}
+        color={colors.outline}
+      />
+      {renderSeries(geometry)}
+    </>
+  );
+
   return (
     <View accessible role="img" aria-label={summary}>
       <CursorLabel
@@ -86,7 +105,7 @@ export function TimeChart({
           xKey="timeMs"
           yKeys={Y_KEYS}
           domain={{ x: [span.startMs, span.endMs] }}
-          padding={{ top: spacing.sm, right: spacing.sm }}
+          padding={{ top: spacing.lg, right: spacing.sm }}
           domainPadding={{ top: spacing.xs, bottom: spacing.sm }}
           xAxis={{
             ...axisStyle,
@@ -107,16 +126,9 @@ export function TimeChart({
           ]}
           customGestures={gestures}
           onChartBoundsChange={setBounds}
-          renderOutside={renderSeries}
+          renderOutside={renderContent}
         >
-          {({ xScale, yScale, chartBounds }) => (
-            <CursorLine
-              x={xScale(cursor.timeMs)}
-              top={chartBounds.top}
-              bottom={yScale(Math.min(...yTicks))}
-              color={colors.outline}
-            />
-          )}
+          {() => null}
         </CartesianChart>
       </View>
     </View>
