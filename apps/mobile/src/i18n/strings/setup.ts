@@ -3,7 +3,7 @@ export const setup = {
   addAccessory: 'Add accessory',
   addAccessoryHint: 'Pair a HomeKit or Matter accessory',
   addRoom: 'Add room',
-  addRoomHint: 'Accessories can be moved into it afterwards',
+  addRoomHint: 'Move accessories into it later',
   newRoom: 'New room',
   roomName: 'Room name',
   createRoom: 'Create room',

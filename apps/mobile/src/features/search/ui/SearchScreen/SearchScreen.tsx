@@ -1,6 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { Home } from '@/domain/home/types';
 import { SEARCH_FILTERS, type SearchFilter } from '@/domain/search/searchFilters';
@@ -13,6 +13,7 @@ import { useTileColumnCount } from '@/ui/TileGrid';
 import { createResultRows } from '../../lib/createResultRows';
 import { useSearchResults } from '../../lib/useSearchResults';
 import { SearchResultRow } from '../SearchResultRow';
+import { styles } from './SearchScreen.styles';
 
 export function SearchScreen({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
@@ -57,18 +58,30 @@ export function SearchScreen({ home }: { home: Home }): ReactElement {
       renderItem={({ item }) => <SearchResultRow row={item} columnCount={columnCount} />}
       ListHeaderComponent={
         <View onLayout={onLayout}>
-          <FilterChips
-            label={t('search.filtersLabel')}
-            options={SEARCH_FILTERS.map((value) => ({
-              value,
-              label: t(`search.filters.${value}`),
-            }))}
-            selectedValues={filters}
-            onToggle={toggleFilter}
-          />
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            style={styles.filters}
+            contentContainerStyle={styles.filterContent}
+          >
+            <FilterChips
+              label={t('search.filtersLabel')}
+              options={SEARCH_FILTERS.map((value) => ({
+                value,
+                label: t(`search.filters.${value}`),
+              }))}
+              selectedValues={filters}
+              onToggle={toggleFilter}
+            />
+          </ScrollView>
         </View>
       }
-      ListEmptyComponent={<EmptyState icon="magnify" {...getEmptyText()} />}
+      ListEmptyComponent={
+        <View style={styles.emptyState}>
+          <EmptyState icon="magnify" {...getEmptyText()} />
+        </View>
+      }
     />
   );
 }
