@@ -56,7 +56,10 @@ export function DialReadout({ binding, models }: DialReadoutProps): ReactElement
   const setpointTexts = models.map(({ celsius }) =>
     celsius === null ? UNKNOWN_VALUE_TEXT : formatSetpoint(celsius, temperatureUnit),
   );
-  const restingText = status === 'off' ? t('controls.statuses.off') : UNKNOWN_VALUE_TEXT;
+  const restingText =
+    status === 'unknown' || status === 'reading'
+      ? UNKNOWN_VALUE_TEXT
+      : t(`controls.statuses.${status}`);
   const measurements = [
     temperature !== null &&
       t('controls.climate.now', { temperature: formatTemperature(temperature, temperatureUnit) }),
