@@ -64,7 +64,7 @@ describe('Accessory Detail', () => {
   it('links a reading to its history', async () => {
     const { getPathname } = await renderDetail(buildSensor('Probe', 'humiditySensor'));
 
-    await pressByRole('button', 'Humidity, 44%');
+    await pressByRole('button', /^Humidity,.*44%/);
 
     expect(getPathname()).toBe('/history/probe.humiditySensor.currentRelativeHumidity');
   });

@@ -62,6 +62,19 @@ export const scenarios: Scenario[] = [
   { name: 'accessory-free-tier', fixture: 'free-tier-chosen', path: THERMOSTAT_PATH },
   { name: 'accessory-long-names', fixture: 'long-names', path: '/accessory/power-strip.outlet' },
   { name: 'accessory-removed', path: '/accessory/missing' },
+  {
+    name: 'target-editor-light',
+    path: '/scenes/evening/edit',
+    steps: (page) => page.getByRole('button', { name: /^Reading lamp,/ }).click(),
+  },
+  {
+    name: 'target-editor-thermostat',
+    path: '/scenes/morning/edit',
+    steps: async (page) => {
+      await page.getByRole('button', { name: /^Thermostat,/ }).click();
+      await page.getByRole('radio', { name: 'Auto', exact: true }).click();
+    },
+  },
   { name: 'name-and-room', path: '/name-and-room/power-strip' },
   { name: 'name-and-room-member', fixture: 'member', path: '/name-and-room/pendant' },
   {

@@ -18,7 +18,7 @@ export {
 } from './lib/sensorPresentations';
 export { useTapHandlers } from './lib/useTapHandlers';
 export { AccessoryRow } from './ui/AccessoryRow';
-export { ControlPanel, TargetEditor } from './ui/ControlPanel';
+export { ControlHero, ControlSettings, TargetEditor } from './ui/ControlPanel';
 export { ControlPrompts } from './ui/ControlPrompts';
 export { ControlTile } from './ui/ControlTile';
 export { OutcomeList } from './ui/OutcomeList';

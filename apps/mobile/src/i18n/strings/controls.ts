@@ -20,7 +20,7 @@ export const controls = {
     door: 'Door',
     fan: 'Fan',
     garageDoor: 'Garage door',
-    heaterCooler: 'Heater and cooler',
+    heaterCooler: 'Heater-cooler',
     humidifier: 'Humidifier',
     light: 'Light',
     lock: 'Lock',

@@ -15,7 +15,11 @@ const CONTROL_PRESENTATIONS: Record<ControlKind, ControlPresentation> = {
   door: { tone: 'success', active: 'door-open', inactive: 'door-closed' },
   fan: { tone: 'cool', active: 'fan', inactive: 'fan' },
   garageDoor: { tone: 'success', active: 'garage-open-variant', inactive: 'garage-variant' },
-  heaterCooler: { tone: 'accent', active: 'air-conditioner', inactive: 'air-conditioner' },
+  heaterCooler: {
+    tone: 'accent',
+    active: 'sun-snowflake-variant',
+    inactive: 'sun-snowflake-variant',
+  },
   humidifier: { tone: 'cool', active: 'air-humidifier', inactive: 'air-humidifier' },
   light: { tone: 'lighting', active: 'lightbulb', inactive: 'lightbulb-outline' },
   lock: { tone: 'success', active: 'lock-open-variant', inactive: 'lock-outline' },

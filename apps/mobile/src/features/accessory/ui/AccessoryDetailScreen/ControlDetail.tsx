@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Control } from '@/domain/control/types';
 import type { Accessory } from '@/domain/home/types';
-import { ControlPanel, ControlTile, formatControlName } from '@/features/controls';
+import { ControlHero, ControlSettings, ControlTile, formatControlName } from '@/features/controls';
 import { useStores } from '@/store/contexts';
 import { useGateDecision, useHomeIndex } from '@/store/hooks';
 import { ListRow } from '@/ui/ListRow';
@@ -49,9 +49,10 @@ export function ControlDetail({ control, accessory }: ControlDetailProps): React
         <View style={styles.column}>
           <NoResponseBanner accessory={accessory} />
           {isBlocked && <UpgradeCard />}
-          <ControlPanel control={control} isDisabled={isBlocked} />
+          <ControlHero control={control} isDisabled={isBlocked} />
         </View>
         <View style={styles.column}>
+          <ControlSettings control={control} isDisabled={isBlocked} />
           <ReadingRows accessoryId={accessoryId} />
           <UpkeepRows accessory={accessory} />
           <RowGroup>

@@ -16,23 +16,27 @@ interface ControlPanelProps {
   isDisabled: boolean;
 }
 
-/** The live controls of one service, as a sequence of cards. */
-export function ControlPanel({ control, isDisabled }: ControlPanelProps): ReactElement {
+/** The state and main control of one service. */
+export function ControlHero({ control, isDisabled }: ControlPanelProps): ReactElement {
+  const binding = useLiveBinding(control, isDisabled);
+  const { Hero } = PANEL_DEFINITIONS[control.kind];
+
+  return Hero ? <Hero binding={binding} /> : <HeroCard control={control} />;
+}
+
+/** The remaining settings of one service, if it has any. */
+export function ControlSettings({ control, isDisabled }: ControlPanelProps): ReactElement | null {
   const { t } = useTranslation();
   const binding = useLiveBinding(control, isDisabled);
-  const { Hero, settingRoles } = PANEL_DEFINITIONS[control.kind];
+  const { settingRoles } = PANEL_DEFINITIONS[control.kind];
   const roles = settingRoles.filter((role) => isSettingRelevant(binding, role, t));
+  if (roles.length === 0) return null;
 
   return (
-    <>
-      {Hero ? <Hero binding={binding} /> : <HeroCard control={control} />}
-      {roles.length > 0 && (
-        <Card style={styles.settings}>
-          {roles.map((role) => (
-            <RoleSetting key={role} binding={binding} role={role} />
-          ))}
-        </Card>
-      )}
-    </>
+    <Card style={styles.settings}>
+      {roles.map((role) => (
+        <RoleSetting key={role} binding={binding} role={role} />
+      ))}
+    </Card>
   );
 }

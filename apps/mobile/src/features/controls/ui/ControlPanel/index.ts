@@ -1,2 +1,2 @@
-export { ControlPanel } from './ControlPanel';
+export { ControlHero, ControlSettings } from './ControlPanel';
 export { TargetEditor } from './TargetEditor';

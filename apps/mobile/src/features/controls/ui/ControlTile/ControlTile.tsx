@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Control } from '@/domain/control/types';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -26,12 +26,17 @@ interface ControlTileProps {
 /** Extends the main target over the content that overflows its frame. */
 const MAIN_HIT_SLOP = { bottom: sizes.touchTarget };
 
+/** In a narrower window, a word such as "Unlocking…" does not fit beside a full-size badge. */
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+const COMPACT_BADGE_SIZE = 32;
+
 export function ControlTile({ control, subtitle = 'room' }: ControlTileProps): ReactElement {
   const context = useFormatContext();
   const { t } = context;
   const styles = useControlTileStyles();
   const { colors } = useAppTheme();
   const { isLargeText } = useWindowLayout();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const roomName = useHomeIndex().roomsById.get(control.roomId)?.name;
   const state = useLiveControlState(control);
   const { activateTile, openDetail } = useTileActions(control, context);
@@ -45,6 +50,7 @@ export function ControlTile({ control, subtitle = 'room' }: ControlTileProps): R
     ? `${t('controls.noResponse')}, ${t('controls.lastKnown', { state: stateText })}`
     : stateText;
   const tone = state.isActive ? getControlTone(control, state) : 'neutral';
+  const detailVariant = isCompact ? 'footnote' : 'caption';
   const isTinted = state.isActive && !state.isStale;
 
   return (
@@ -64,9 +70,14 @@ export function ControlTile({ control, subtitle = 'room' }: ControlTileProps): R
       >
         <View style={styles.content}>
           <View style={styles.top}>
-            <IconBadge icon={getControlIcon(control, state)} tone={tone} isSolid={isTinted} />
+            <IconBadge
+              icon={getControlIcon(control, state)}
+              tone={tone}
+              isSolid={isTinted}
+              size={isCompact ? COMPACT_BADGE_SIZE : sizes.badge}
+            />
             <AppText
-              variant="caption"
+              variant={detailVariant}
               tone={isTinted ? 'primary' : 'secondary'}
               align="right"
               isTabular
@@ -79,13 +90,18 @@ export function ControlTile({ control, subtitle = 'room' }: ControlTileProps): R
             <AppText
               variant="label"
               tone={state.isStale ? 'secondary' : 'primary'}
-              numberOfLines={isLargeText ? undefined : 3}
+              numberOfLines={isLargeText ? undefined : 4}
             >
               {name}
             </AppText>
             <View style={styles.subtitleRow}>
               <View style={[styles.dot, !state.isResponding && styles.unreachableDot]} />
-              <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.subtitle}>
+              <AppText
+                variant={detailVariant}
+                tone="secondary"
+                numberOfLines={1}
+                style={styles.subtitle}
+              >
                 {subtitleText}
               </AppText>
             </View>

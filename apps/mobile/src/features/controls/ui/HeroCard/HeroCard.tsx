@@ -32,8 +32,9 @@ export function HeroCard({ control, renderEmblem, children }: HeroCardProps): Re
   const state = useLiveControlState(control);
   const controlTone = getControlTone(control, state);
   const isKnown = !state.isStale && state.status !== 'unknown';
-  // Red marks an alarm, so an alarm sensor at rest is neutral.
-  const restingTone = isKnown && controlTone !== 'danger' ? controlTone : 'neutral';
+  // Red on a quiet alarm sensor, or green on a disarmed system, would mislead.
+  const hasRestingTone = isKnown && controlTone !== 'danger' && state.status !== 'disarmed';
+  const restingTone = hasRestingTone ? controlTone : 'neutral';
   const tone = state.isActive && isKnown ? controlTone : undefined;
   const stateText = formatControlState(control, state, context);
   const showsLevel = state.status === 'on' && Boolean(state.level);
