@@ -23,13 +23,16 @@ describe('scanning', () => {
     ]);
   });
 
-  test.each(['https://example.org', '24681357'])('continues after the foreign code %s', async (text) => {
-    const { fakes } = await renderVault([], { url: SCAN_URL });
-    await scanText(fakes, text);
-    expect(screen.getByText(/not a HomeKit or Matter setup code/)).toBeOnTheScreen();
-    await scanText(fakes, MATTER_PAYLOAD);
-    expect(screen.getByLabelText('Setup code')).toHaveDisplayValue('3497-011-2332');
-  });
+  test.each(['https://example.org', '24681357'])(
+    'continues after the foreign code %s',
+    async (text) => {
+      const { fakes } = await renderVault([], { url: SCAN_URL });
+      await scanText(fakes, text);
+      expect(screen.getByText(/not a HomeKit or Matter setup code/)).toBeOnTheScreen();
+      await scanText(fakes, MATTER_PAYLOAD);
+      expect(screen.getByLabelText('Setup code')).toHaveDisplayValue('3497-011-2332');
+    },
+  );
 
   test('offers the next scan after saving, and ignores the label that is still in view', async () => {
     const { fakes } = await renderVault([], { url: SCAN_URL });
@@ -109,7 +112,9 @@ test('no code reaches the key-value storage, a log, a route, a companion or a de
   await pressButton('Save code');
   await pressButton('Show this code');
   expect(screen.getByText('3497-011-2332')).toBeOnTheScreen();
-  const routerState = (screen as typeof screen & { getRouterState: () => unknown }).getRouterState();
+  const routerState = (
+    screen as typeof screen & { getRouterState: () => unknown }
+  ).getRouterState();
   await relaunch('/settings');
   await pressButton(/^Export a backup/);
   await pressButton('Export');

@@ -62,7 +62,10 @@ describe('revealing a code', () => {
     ['failed', /not recognised/],
     ['passcodeNotSet', /Turn Passcode On/],
   ] as const)('is refused, with an explanation, after the result %s', async (result, message) => {
-    await renderVault(CODES, { url: DOOR_URL, prepare: (f) => (f.deviceAuthenticator.result = result) });
+    await renderVault(CODES, {
+      url: DOOR_URL,
+      prepare: (f) => (f.deviceAuthenticator.result = result),
+    });
     await advanceTime();
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.queryByText(DOOR_DIGITS, { includeHiddenElements: true })).toBeNull();
@@ -130,7 +133,9 @@ describe('editing', () => {
     await pressButton('Edit code');
     fillField('Setup code', '24681357');
     await pressButton('Save code');
-    expect(await readStoredCodes(fakes)).toMatchObject([{ manualCode: '24681357', qrPayload: null }]);
+    expect(await readStoredCodes(fakes)).toMatchObject([
+      { manualCode: '24681357', qrPayload: null },
+    ]);
   });
 
   test('keeps the draft while the vault is locked', async () => {

@@ -55,7 +55,9 @@ export async function startConfiguredDevice(): Promise<RunningStores> {
     action: { kind: 'targets', actions },
   });
   const accessory = createReference(app.stores.home.getIndex(), 'accessory', 'door');
-  await vault.restoreCodes([buildSetupCode(1, { input: SAMPLE_PAYLOAD, label: 'Door', accessory })]);
+  await vault.restoreCodes([
+    buildSetupCode(1, { input: SAMPLE_PAYLOAD, label: 'Door', accessory }),
+  ]);
   return app;
 }
 

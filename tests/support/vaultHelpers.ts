@@ -4,12 +4,7 @@ import type { SetupCode } from '@/domain/setupCode/setupCodes';
 import { createSetupCodeRepository } from '@/store/vault/createSetupCodeRepository';
 
 import { buildHome, buildLight } from '../../dev/builders';
-import {
-  renderApp,
-  type AppFakes,
-  type RenderAppOptions,
-  type RenderedApp,
-} from './renderApp';
+import { renderApp, type AppFakes, type RenderAppOptions, type RenderedApp } from './renderApp';
 import { pressByRole } from './screenActions';
 
 /** Renders the app on a home with one light, "Lamp", and `codes` in the vault. */

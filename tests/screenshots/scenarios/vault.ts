@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { waitForApp } from '../../support/browser/openApp';
 import type { Scenario } from '../Scenario';
 
 const getCodePath = (sequenceNumber: number): string =>
@@ -19,9 +20,27 @@ async function openCodeWithResult(page: Page, result: 'failed' | 'passcodeNotSet
   await pressButton(page, /^Front door, HomeKit/);
 }
 
+async function relaunchWithItem(page: Page, key: string, value: string): Promise<void> {
+  await page.evaluate((item) => fakes.secureStorage.setItem(item.key, item.value), { key, value });
+  // The dev session saves the fake storage asynchronously.
+  await page.waitForTimeout(1000);
+  await page.reload();
+  await waitForApp(page);
+}
+
 export const scenarios: Scenario[] = [
   { name: 'vault-list', path: '/vault' },
   { name: 'vault-empty', fixture: 'empty-home', path: '/vault' },
+  {
+    name: 'vault-unreadable',
+    path: '/vault',
+    steps: (page) => relaunchWithItem(page, 'vault.index', '{"version":2}'),
+  },
+  {
+    name: 'vault-damaged-item',
+    path: '/vault',
+    steps: (page) => relaunchWithItem(page, 'vault.code.0', 'damaged'),
+  },
   { name: 'vault-long-names', fixture: 'long-names', path: '/vault' },
   { name: 'vault-long-name-code', fixture: 'long-names', path: getCodePath(1) },
   {

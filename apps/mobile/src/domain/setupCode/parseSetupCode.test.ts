@@ -129,11 +129,17 @@ it.each([
 it('refuses mutated input, or gives a code that parses to itself', () => {
   const inputs = fc.constantFrom(HOMEKIT_PAYLOAD, MATTER_PAYLOAD, '3497-011-2332', '031-45-154');
   const insertions = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[0-9A-Z.*-]?$/));
-  const property = fc.property(inputs, fc.nat(22), fc.nat(3), insertions, (input, at, count, text) => {
-    const result = parseSetupCode(input.slice(0, at) + text + input.slice(at + count));
-    if (!result.isValid) return;
-    expect(parseSetupCode(result.qrPayload ?? result.manualCode)).toEqual(result);
-    expect(parseSetupCode(result.manualCode)).toEqual({ ...result, qrPayload: null });
-  });
+  const property = fc.property(
+    inputs,
+    fc.nat(22),
+    fc.nat(3),
+    insertions,
+    (input, at, count, text) => {
+      const result = parseSetupCode(input.slice(0, at) + text + input.slice(at + count));
+      if (!result.isValid) return;
+      expect(parseSetupCode(result.qrPayload ?? result.manualCode)).toEqual(result);
+      expect(parseSetupCode(result.manualCode)).toEqual({ ...result, qrPayload: null });
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 3000 });
 });

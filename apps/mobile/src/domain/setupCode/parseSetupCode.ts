@@ -37,15 +37,26 @@ function parseManualCode(text: string): SetupCodeParseResult {
   }
 }
 
-/** Parses a scanned payload, or a manual code as typed or pasted. Never throws. */
-export function parseSetupCode(input: string): SetupCodeParseResult {
-  const text = input
+function normalizeInput(input: string): string {
+  return input
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .trim()
     .replace(/[a-z]+/g, (letters) => letters.toUpperCase());
-  if (text === '') return createParseFailure('empty');
+}
+
+/** Parses the text of a QR code. Bare digits are refused: they can be any product's number. */
+export function parseScannedCode(input: string): SetupCodeParseResult {
+  const text = normalizeInput(input);
   if (text.startsWith(HOMEKIT_PREFIX)) return parseHomeKitPayload(text);
   if (text.startsWith(MATTER_PREFIX)) return parseMatterPayload(text);
-  return parseManualCode(text);
+  return createParseFailure('notSetupCode');
+}
+
+/** Parses a payload, or a manual code as typed or pasted. Never throws. */
+export function parseSetupCode(input: string): SetupCodeParseResult {
+  const text = normalizeInput(input);
+  if (text === '') return createParseFailure('empty');
+  const isPayload = text.startsWith(HOMEKIT_PREFIX) || text.startsWith(MATTER_PREFIX);
+  return isPayload ? parseScannedCode(text) : parseManualCode(text);
 }

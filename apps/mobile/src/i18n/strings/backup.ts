@@ -1,11 +1,10 @@
 export const backup = {
   title: 'Backup',
-  footer: 'A backup is a file that you keep. It also works on a new phone.',
+  footer: 'A backup also works on a new phone.',
   export: {
     row: 'Export a backup',
-    rowHint: 'Favourites, scenes, automations and names',
-    message:
-      'One file with the favourites, scenes, automations and names of all your homes. You choose where it goes.',
+    rowHint: 'Favourites, scenes and more',
+    message: 'One file with the favourites, scenes, automations and names of all your homes.',
     includeCodes: 'Include setup codes',
     codeCount_zero: 'Your vault is empty',
     codeCount_one: '{{count}} code in your vault',
@@ -25,7 +24,7 @@ export const backup = {
   },
   import: {
     row: 'Import a backup',
-    rowHint: 'Adds what is missing, and deletes nothing',
+    rowHint: 'Only adds what is missing',
     reading: 'Opening the file…',
     importing: 'Importing…',
     invalidTitle: 'Backup could not be read',

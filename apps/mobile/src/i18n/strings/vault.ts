@@ -19,8 +19,7 @@ export const vault = {
     statusTitle: 'Setup codes',
     emptyPane: 'Your saved codes will be listed here.',
     emptyTitle: 'Never lose a setup code',
-    emptyMessage:
-      'Save each code now, and pair again later without hunting for the box.',
+    emptyMessage: 'Save each code now, and pair again later without hunting for the box.',
     failedPane: 'Your codes will be listed here once the vault opens.',
     failedTitle: 'The vault could not be opened',
     failedMessage: 'Your codes have not been changed. Try again, or restart Porchlight.',
@@ -37,7 +36,7 @@ export const vault = {
     failed: 'That was not recognised, so your codes stay hidden.',
     passcodeTitle: 'Set a passcode first',
     passcodeMessage:
-      'Codes are only shown on a device with a passcode. In the Settings app, open Face ID & Passcode or Touch ID & Passcode, then choose Turn Passcode On.',
+      'Codes stay hidden without one. In Settings, open Face ID (or Touch ID) & Passcode, then choose Turn Passcode On.',
     footer: 'Codes lock again when you leave the app.',
   },
   detail: {
@@ -70,7 +69,6 @@ export const vault = {
     title: 'Scan a code',
     hint: 'Point the camera at the HomeKit or Matter QR code on the accessory, its box or its manual.',
     hintForAccessory: 'Point the camera at the QR code on {{name}}, its box or its manual.',
-    foreignCode: 'That QR code is not a HomeKit or Matter setup code. Try another one.',
     justSaved: 'You have just saved that one. Move on to the next label.',
     typeInstead: 'Type the code instead',
     deniedTitle: 'Camera access is off',

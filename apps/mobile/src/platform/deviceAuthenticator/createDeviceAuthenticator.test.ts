@@ -8,7 +8,8 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
 }));
 
-const { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } = jest.mocked(LocalAuthentication);
+const { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } =
+  jest.mocked(LocalAuthentication);
 const authenticate = () => createDeviceAuthenticator().authenticate('Unlock');
 
 beforeEach(() => getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET));

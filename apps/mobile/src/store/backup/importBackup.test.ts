@@ -24,9 +24,12 @@ function describeRoutines(app: RunningStores) {
   const getTargets = (sceneId: string) =>
     index.scenesById.get(sceneId)?.actions.map(({ targetValue }) => targetValue);
   return index.homes.map(({ id, automations: homeAutomations }) => ({
-    scenes: getVisibleScenes(index, id, scenes.record.getValue(), automations.record.getValue()).map(
-      (scene) => [scene.name, scene.folder, scene.icon, getTargets(scene.id)],
-    ),
+    scenes: getVisibleScenes(
+      index,
+      id,
+      scenes.record.getValue(),
+      automations.record.getValue(),
+    ).map((scene) => [scene.name, scene.folder, scene.icon, getTargets(scene.id)]),
     automations: homeAutomations
       .map(({ name, trigger, sceneIds }) => [name, trigger, sceneIds.map(getTargets)])
       .sort(),
@@ -149,7 +152,9 @@ describe('on a new device', () => {
   });
 
   it('restores only the codes into a home with another name', async () => {
-    const app = await startNewDevice((fakes) => fakes.homeGateway.updateHome('home', { name: 'Flat' }));
+    const app = await startNewDevice((fakes) =>
+      fakes.homeGateway.updateHome('home', { name: 'Flat' }),
+    );
     const report = await importText(app, text);
     expect(report.filter(({ status }) => status !== 'skipped')).toMatchObject([
       { category: 'setupCodes', status: 'restored' },
@@ -162,7 +167,10 @@ describe('on a new device', () => {
     );
     const report = await importText(app, text);
     const expected = { status: 'skipped', reason: 'notAdministrator' };
-    expect(report.filter(({ category }) => category === 'scenes')).toMatchObject([expected, expected]);
+    expect(report.filter(({ category }) => category === 'scenes')).toMatchObject([
+      expected,
+      expected,
+    ]);
   });
 
   it('skips the codes while the vault cannot be read', async () => {

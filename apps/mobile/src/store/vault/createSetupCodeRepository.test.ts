@@ -38,7 +38,9 @@ it('holds exactly the acknowledged changes after an interruption between any two
     storage.failWritesAfter(writeCount);
     for (const [stepIndex, { isDeletion, codeNumber }] of steps.entries()) {
       const code = buildSetupCode(codeNumber, { label: `Edit ${stepIndex}` });
-      const result = await (isDeletion ? repository.deleteCode(code.id) : repository.saveCode(code));
+      const result = await (isDeletion
+        ? repository.deleteCode(code.id)
+        : repository.saveCode(code));
       if (result !== 'saved') break;
       if (isDeletion) expectedCodes.delete(code.id);
       else expectedCodes.set(code.id, code);

@@ -17,7 +17,13 @@ beforeEach(async () => {
   jest.useFakeTimers();
   app = await startAppStores([buildLight('Lamp')]);
   const accessory = createReference(app.stores.home.getIndex(), 'accessory', 'lamp');
-  draft = { label: 'Lamp', standard: 'homekit', manualCode: '03145154', qrPayload: null, accessory };
+  draft = {
+    label: 'Lamp',
+    standard: 'homekit',
+    manualCode: '03145154',
+    qrPayload: null,
+    accessory,
+  };
   codeId = (await app.stores.vault.addCode(draft)).id;
 });
 
@@ -42,11 +48,14 @@ describe('authentication', () => {
     expect(app.stores.vault.getRevealedCode(codeId)).toMatchObject(draft);
   });
 
-  it.each(['failed', 'canceled', 'passcodeNotSet'] as const)('reveals nothing if %s', async (result) => {
-    app.fakes.deviceAuthenticator.result = result;
-    await authenticate();
-    expect(app.stores.vault.getRevealedCode(codeId)).toBeNull();
-  });
+  it.each(['failed', 'canceled', 'passcodeNotSet'] as const)(
+    'reveals nothing if %s',
+    async (result) => {
+      app.fakes.deviceAuthenticator.result = result;
+      await authenticate();
+      expect(app.stores.vault.getRevealedCode(codeId)).toBeNull();
+    },
+  );
 
   it('expires when the app is backgrounded', async () => {
     await authenticate();
@@ -117,7 +126,9 @@ it('keeps both codes of a removed accessory, with its last name', async () => {
 it('follows its accessory through a change of ids', async () => {
   const mapId = app.fakes.homeGateway.regenerateIds();
   await flushPromises();
-  const ids = getSummaries().map((code) => getLinkedAccessory(app.stores.home.getIndex(), code)?.id);
+  const ids = getSummaries().map(
+    (code) => getLinkedAccessory(app.stores.home.getIndex(), code)?.id,
+  );
   expect(ids).toEqual([mapId('lamp')]);
 });
 

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/store/contexts';
+import { useAppTheme } from '@/theme';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/Sheet';
@@ -12,6 +14,7 @@ import { ImportSheet } from '../ImportSheet';
 
 export function BackupSettings(): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const { backup } = useStores();
   const step = useStore(backup.importState, (state) => state.step);
   const isImportBusy = step === 'reading' || step === 'importing';
@@ -34,6 +37,7 @@ export function BackupSettings(): ReactElement {
           title={t('backup.import.row')}
           subtitle={t(isImportBusy ? `backup.import.${step}` : 'backup.import.rowHint')}
           isDisabled={isImportBusy}
+          accessory={isImportBusy && <ActivityIndicator aria-hidden color={colors.accent.solid} />}
           onPress={() => void backup.startImport()}
         />
       </RowGroup>

@@ -35,6 +35,8 @@ export function ExportForm({ onShared }: { onShared: () => void }): ReactElement
         variant="card"
         role="checkbox"
         icon="shield-key-outline"
+        iconTone="accent"
+        isIconSolid={includesCodes}
         title={t('backup.export.includeCodes')}
         subtitle={
           isVaultReady ? t('backup.export.codeCount', { count: summaries.length }) : undefined

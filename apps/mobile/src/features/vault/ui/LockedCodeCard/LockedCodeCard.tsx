@@ -18,7 +18,7 @@ export function LockedCodeCard({ lastResult, unlockVault }: VaultUnlock): ReactE
   return (
     <Card style={styles.card}>
       <IconBadge
-        icon={needsPasscode ? 'form-textbox-password' : 'shield-lock-outline'}
+        icon={needsPasscode ? 'lock-alert-outline' : 'shield-lock-outline'}
         tone="accent"
         size={72}
       />

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { parseSetupCode } from '@/domain/setupCode/parseSetupCode';
+import { parseScannedCode } from '@/domain/setupCode/parseSetupCode';
 import type { ParsedSetupCode } from '@/domain/setupCode/types';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -54,11 +54,8 @@ export function ScannerScreen({
   }, [refusal, announce]);
 
   function handleScan(text: string): void {
-    const parsed = parseSetupCode(text);
-    // Only a prefix identifies a setup code: eight bare digits can be any product's number.
-    if (!/^(X-HM|MT):/i.test(text.trim())) {
-      setRefusal(t('vault.scanner.foreignCode'));
-    } else if (!parsed.isValid) {
+    const parsed = parseScannedCode(text);
+    if (!parsed.isValid) {
       setRefusal(t(`vault.codeErrors.${parsed.reason}`));
     } else if (parsed.qrPayload === ignoredPayload) {
       setRefusal(t('vault.scanner.justSaved'));

@@ -20,5 +20,5 @@ export const styles = StyleSheet.create({
     padding: spacing.xl + spacing.xs,
   },
   text: { gap: spacing.xxs },
-  digits: { letterSpacing: 1 },
+  digits: { letterSpacing: 0.5 },
 });
