@@ -1,9 +1,10 @@
 import {
   captureSceneActions,
   createRoleWrite,
+  getControlState,
   getToggleWrite,
 } from '@/domain/control/controlRules';
-import type { Control } from '@/domain/control/types';
+import type { Control, ControlState } from '@/domain/control/types';
 import type { HomeIndex } from '@/domain/home/HomeIndex';
 import type { Scene, SceneAction } from '@/domain/home/types';
 import { getEnumValues } from '@/domain/value/valueRange';
@@ -121,4 +122,16 @@ export function createInitialActions(control: Control, values: ValueSource): Sce
   const [firstMode = 0] = (characteristic && getEnumValues(characteristic)) ?? [];
   const write = getToggleWrite(control, false) ?? createRoleWrite(control, role, firstMode);
   return write ? [{ characteristicId: write.characteristicId, targetValue: write.value }] : [];
+}
+
+/** The state that the control is in once it has carried out its actions. */
+export function getResultingState({ control, actions }: ControlActions): ControlState {
+  const { current, target } = control.characteristics;
+  return getControlState(control, {
+    getValue(characteristicId) {
+      const sourceId = characteristicId === current?.id ? target?.id : characteristicId;
+      return actions.find((action) => action.characteristicId === sourceId)?.targetValue ?? null;
+    },
+    isMoving: () => false,
+  });
 }

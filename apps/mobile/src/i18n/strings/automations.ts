@@ -10,6 +10,7 @@ export const automations = {
     thisWeek: '{{day}}, {{time}}',
     nextWeek: 'Next {{day}}, {{time}}',
   },
+  nextRunLabel: 'Next run: {{date}}',
   days: { daily: 'Every day', weekdays: 'Weekdays', weekends: 'Weekends' },
   actions: {
     none: 'Nothing to run',
@@ -81,8 +82,6 @@ export const automations = {
     repeat: 'Repeat',
     chosenDays: 'Chosen days',
     weekdays: 'Days of the week',
-    nextRun: 'Next run: {{date}}',
-    daysHint: 'Pick the days on which it runs.',
     noDays: 'Choose at least one day.',
     action: 'Action',
     runScene: 'Run a scene',

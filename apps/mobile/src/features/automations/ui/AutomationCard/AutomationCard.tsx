@@ -39,14 +39,12 @@ export function AutomationCard({
   const { isEnabled, setEnabled } = useAutomationSwitch(automation);
   const { title, actionText, triggerText, label, schedule, settings } = description;
   const blockedReason = isEnabled ? getBlockedReason(index, automation) : null;
-
-  function formatStatus(): string {
-    if (!isEnabled) return t('automations.off');
-    if (blockedReason) return t(`automations.blocked.${blockedReason}`);
-    return schedule ? formatNextRun(schedule, now, clock, t) : t('automations.on');
-  }
-
-  const status = formatStatus();
+  const nextRun =
+    isEnabled && !blockedReason && schedule ? formatNextRun(schedule, now, clock, t) : null;
+  const stateText = blockedReason
+    ? t(`automations.blocked.${blockedReason}`)
+    : t(isEnabled ? 'automations.on' : 'automations.off');
+  const spokenStatus = nextRun ? t('automations.nextRunLabel', { date: nextRun }) : stateText;
   const origin = settings ? null : t('automations.madeElsewhere');
 
   return (
@@ -54,7 +52,9 @@ export function AutomationCard({
       <View style={styles.top}>
         <Touchable
           role={onPress ? 'button' : undefined}
-          aria-label={[title, actionText, triggerText, status, origin].filter(Boolean).join(', ')}
+          aria-label={[title, actionText, triggerText, spokenStatus, origin]
+            .filter(Boolean)
+            .join(', ')}
           accessibilityState={{ selected: isSelected }}
           disabled={!onPress}
           onPress={onPress}
@@ -98,7 +98,7 @@ export function AutomationCard({
           tone={blockedReason ? 'warning' : 'secondary'}
           style={styles.status}
         >
-          {status}
+          {nextRun ?? stateText}
         </AppText>
         {origin && (
           <AppText variant="caption" tone="secondary" style={styles.origin}>

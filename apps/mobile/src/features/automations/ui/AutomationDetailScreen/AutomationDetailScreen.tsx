@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getEffectiveActions } from '@/domain/automation/automationRules';
-import { isSceneEmpty } from '@/domain/scene/sceneActions';
 import { TargetList } from '@/features/targets';
 import { useHomeIndex } from '@/store/hooks';
 import { IconButton } from '@/ui/IconButton';
 import { NoticeBanner } from '@/ui/NoticeBanner';
 import { ScrollScreen } from '@/ui/Screen';
-import { SectionHeader } from '@/ui/SectionHeader';
 
 import { useAutomationDescriber } from '../../lib/useAutomationDescriber';
 import { useCurrentMinute } from '../../lib/useCurrentMinute';
@@ -62,8 +60,7 @@ export function AutomationDetailScreen({ automationId }: { automationId: string 
           )}
         />
       )}
-      {!isSceneEmpty(actionSet) && <SectionHeader title={t('automations.detail.whatItDoes')} />}
-      <TargetList actionSet={actionSet} />
+      <TargetList title={t('automations.detail.whatItDoes')} actionSet={actionSet} />
       {isEditable && (
         <DeleteAutomationRow automation={automation} onLeave={() => router.dismissTo('/scenes')} />
       )}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AutomationSettings } from '@/domain/automation/automationRules';
+import { getHubProblem, type AutomationSettings } from '@/domain/automation/automationRules';
 import type { Automation, Home } from '@/domain/home/types';
 import { formatEditError } from '@/features/controls';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -85,7 +85,12 @@ export function AutomationForm({
       }
     >
       <HubNotice home={home} />
-      <ScheduleSection fields={fields} schedule={settings.schedule} onChange={changeFields} />
+      <ScheduleSection
+        fields={fields}
+        schedule={settings.schedule}
+        willRun={(automation?.enabled ?? true) && !getHubProblem(home)}
+        onChange={changeFields}
+      />
       <ActionSection home={home} automation={automation} fields={fields} onChange={changeFields} />
       {automation && (
         <DeleteAutomationRow

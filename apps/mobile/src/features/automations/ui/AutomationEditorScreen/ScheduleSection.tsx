@@ -1,38 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toggleDay } from '@/domain/automation/schedule';
 import type { Schedule } from '@/domain/home/types';
 import { useDependencies } from '@/store/contexts';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
-import { FilterChips } from '@/ui/FilterChips';
 import { SegmentedChips } from '@/ui/SegmentedChips';
 
-import { formatNextRun, formatWeekday } from '../../lib/formatSchedule';
+import { formatNextRun } from '../../lib/formatSchedule';
 import type { AutomationFields } from '../../lib/useAutomationForm';
 import { useClockFormat } from '../../lib/useClockFormat';
 import { useCurrentMinute } from '../../lib/useCurrentMinute';
+import { useAutomationEditorStyles } from './AutomationEditorScreen.styles';
+import { WeekdayPicker } from './WeekdayPicker';
 
 interface ScheduleSectionProps {
   fields: AutomationFields;
   schedule: Schedule;
+  /** False while the automation is off or the home has no working hub. */
+  willRun: boolean;
   onChange: (changes: Partial<AutomationFields>) => void;
 }
 
 export function ScheduleSection({
   fields,
   schedule,
+  willRun,
   onChange,
 }: ScheduleSectionProps): ReactElement {
   const { t } = useTranslation();
   const { TimePicker } = useDependencies();
+  const styles = useAutomationEditorStyles();
   const clock = useClockFormat();
   const now = useCurrentMinute();
 
   return (
     <>
-      <Card>
+      <Card style={styles.timeCard}>
         <AppText role="heading" variant="label">
           {t('automations.editor.time')}
         </AppText>
@@ -56,22 +60,16 @@ export function ScheduleSection({
           onChange={(isDaily) => onChange({ isDaily })}
         />
         {!fields.isDaily && (
-          <FilterChips
-            label={t('automations.editor.weekdays')}
-            options={clock.weekOrder.map((day) => ({
-              value: day,
-              label: formatWeekday(day, 'ddd'),
-              accessibilityLabel: formatWeekday(day, 'dddd'),
-            }))}
-            selectedValues={fields.chosenDays}
-            onToggle={(day) => onChange({ chosenDays: toggleDay(fields.chosenDays, day) })}
+          <WeekdayPicker
+            days={fields.chosenDays}
+            onChange={(chosenDays) => onChange({ chosenDays })}
           />
         )}
-        <AppText variant="caption" tone="secondary">
-          {schedule.days.length > 0
-            ? t('automations.editor.nextRun', { date: formatNextRun(schedule, now, clock, t) })
-            : t('automations.editor.daysHint')}
-        </AppText>
+        {willRun && schedule.days.length > 0 && (
+          <AppText variant="caption" tone="secondary">
+            {t('automations.nextRunLabel', { date: formatNextRun(schedule, now, clock, t) })}
+          </AppText>
+        )}
       </Card>
     </>
   );

@@ -49,6 +49,13 @@ export function SceneArrangeScreen(): ReactElement {
         animationConfig={DROP_ANIMATION}
         containerStyle={styles.list}
         contentContainerStyle={contentStyle}
+        ListFooterComponent={
+          scenes.every(({ folder }) => folder !== null) ? (
+            <AppText variant="caption" tone="secondary">
+              {t('scenes.arrange.dropHint')}
+            </AppText>
+          ) : null
+        }
         onDragBegin={() => {
           setIsDragging(true);
           playImpact();

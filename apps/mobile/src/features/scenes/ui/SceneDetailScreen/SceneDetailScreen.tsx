@@ -46,7 +46,7 @@ export function SceneDetailScreen({ sceneId }: { sceneId: string }): ReactElemen
       <SceneRunCard scene={scene} />
       <ProNotice actionSet={scene} message={t('scenes.needsPro')} />
       {!home.isAdministrator && <NoticeBanner message={t('scenes.readOnly')} />}
-      <TargetList actionSet={scene} />
+      <TargetList title={t('scenes.targets.title')} actionSet={scene} />
       {automations.length > 0 && (
         <RowGroup title={t('scenes.detail.automations')}>
           {automations.map((automation) => (

@@ -12,10 +12,15 @@ function getRouteSegment(pathname: string): Segment | null {
 }
 
 export function SceneTabLayout(): ReactElement {
-  const routeSegment = getRouteSegment(usePathname());
+  const pathname = usePathname();
+  const [previousPathname, setPreviousPathname] = useState('');
   const [segment, setSegment] = useState<Segment>('scenes');
-  // The list follows the open detail, and stays on that segment after the detail closes.
-  if (routeSegment !== null && routeSegment !== segment) setSegment(routeSegment);
+
+  // The list follows each detail that opens, and stays on that segment after the detail closes.
+  if (pathname !== previousPathname) {
+    setPreviousPathname(pathname);
+    setSegment(getRouteSegment(pathname) ?? segment);
+  }
 
   return (
     <SegmentContext value={{ segment, setSegment }}>

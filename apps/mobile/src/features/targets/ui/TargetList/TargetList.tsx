@@ -4,6 +4,7 @@ import { groupBy } from '@/domain/collection/groupBy';
 import type { Control } from '@/domain/control/types';
 import {
   countHiddenActions,
+  getResultingState,
   groupActionsByControl,
   type ActionSet,
 } from '@/domain/scene/sceneActions';
@@ -23,12 +24,20 @@ import { RowGroup } from '@/ui/RowGroup';
 
 interface TargetListProps {
   actionSet: ActionSet;
+  title?: string;
+  footer?: string;
   onSelect?: (control: Control) => void;
   onRemove?: (control: Control) => void;
 }
 
-/** One group for each room, as siblings for the screen to space. */
-export function TargetList({ actionSet, onSelect, onRemove }: TargetListProps): ReactElement {
+/** One row for each control that `actionSet` sets, with those of a room together. */
+export function TargetList({
+  actionSet,
+  title,
+  footer,
+  onSelect,
+  onRemove,
+}: TargetListProps): ReactElement {
   const context = useFormatContext();
   const { t } = context;
   const { colors } = useAppTheme();
@@ -39,17 +48,22 @@ export function TargetList({ actionSet, onSelect, onRemove }: TargetListProps): 
 
   return (
     <>
-      {[...targetsByRoomId].map(([roomId, roomTargets]) => (
-        <RowGroup key={roomId} title={index.roomsById.get(roomId)?.name}>
-          {roomTargets.map(({ control, actions }) => {
+      {targets.length > 0 && (
+        <RowGroup title={title} footer={footer}>
+          {[...targetsByRoomId.values()].flat().map((target) => {
+            const { control, actions } = target;
             const name = formatControlName(control, t);
+            const state = getResultingState(target);
+            const roomName = index.roomsById.get(control.roomId)?.name;
             return (
               <ListRow
                 key={control.serviceId}
                 title={name}
-                subtitle={formatTargets(control, actions, context)}
-                icon={getControlIcon(control)}
-                iconTone={getControlTone(control)}
+                subtitle={[roomName, formatTargets(control, actions, context)]
+                  .filter(Boolean)
+                  .join(' · ')}
+                icon={getControlIcon(control, state)}
+                iconTone={state.isActive ? getControlTone(control, state) : 'neutral'}
                 onPress={onSelect && (() => onSelect(control))}
                 accessory={
                   onRemove && (
@@ -66,7 +80,7 @@ export function TargetList({ actionSet, onSelect, onRemove }: TargetListProps): 
             );
           })}
         </RowGroup>
-      ))}
+      )}
       {hiddenActionCount > 0 && (
         <NoticeBanner message={t('scenes.targets.hiddenActions', { count: hiddenActionCount })} />
       )}

@@ -39,6 +39,7 @@ export function TargetListEditor({
     <>
       <TargetList
         actionSet={actionSet}
+        footer={t('scenes.targets.listHint')}
         onSelect={(control) => setEditedServiceId(control.serviceId)}
         onRemove={(control) => onChange(replaceControlActions(actions, control, []))}
       />

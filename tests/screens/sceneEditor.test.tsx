@@ -1,0 +1,116 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildAutomation,
+  buildHome,
+  buildLight,
+  buildScene,
+  buildThermostat,
+} from '../../dev/builders';
+import { renderApp, type RenderAppOptions, type RenderedApp } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
+
+function renderEditor(url: string, options: RenderAppOptions = {}): Promise<RenderedApp> {
+  const thermostat = buildThermostat('Wall', {
+    targetHeatingCoolingState: { value: 1, validValues: [0, 1] },
+  });
+  const home = buildHome({
+    rooms: { Study: [buildLight('Lamp', { on: true, brightness: 40 })], Hall: [thermostat] },
+    scenes: [buildScene('Night', { 'lamp.lightbulb.on': false })],
+    automations: [buildAutomation('Bedtime', { time: '22:30', days: [1] }, ['night'])],
+  });
+  return renderApp({ homes: [home], url, ...options });
+}
+
+const getScenes = ({ fakes }: RenderedApp) => fakes.homeGateway.database.homes[0]?.scenes;
+const typeName = (name: string) => fireEvent.changeText(screen.getByLabelText('Name'), name);
+
+async function addThermostat(): Promise<void> {
+  await pressByRole('button', 'Add accessories');
+  await pressByRole('button', /^Hall/);
+  await pressByRole('checkbox', /^Wall/);
+  await pressByRole('button', 'Done');
+}
+
+it('saves a room as it is now', async () => {
+  const app = await renderEditor('/scenes/new?roomId=study');
+  await pressByRole('button', 'Save scene');
+  expect(getScenes(app)?.[1]).toMatchObject({
+    name: 'Study scene',
+    actions: [{ targetValue: true }, { targetValue: 40 }],
+  });
+});
+
+it('moves no accessory while a target is edited', async () => {
+  const { fakes } = await renderEditor('/scenes/new?roomId=study');
+  await pressByRole('button', /^Lamp/);
+  fireEvent(screen.getByRole('adjustable', { name: 'Brightness' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await pressByRole('button', 'Done');
+  expect(screen.queryByText('Study · On · 40%')).toBeNull();
+  expect(fakes.homeGateway.recordedWrites).toEqual([]);
+});
+
+it('offers only the modes that a thermostat lists', async () => {
+  await renderEditor('/scenes/new?roomId=hall');
+  await pressByRole('button', /^Wall/);
+  const modes = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+  expect(modes).toEqual(['Off', 'Heat']);
+});
+
+it('saves the chosen icon', async () => {
+  const { relaunch } = await renderEditor('/scenes/night/edit');
+  await pressByRole('button', /^Icon/);
+  await pressByRole('radio', 'Music');
+  await pressByRole('button', 'Save scene');
+  await relaunch('/scenes/night/edit');
+  expect(screen.getByRole('button', { name: 'Icon, Music' })).toBeOnTheScreen();
+});
+
+it('duplicates a scene under an unused name', async () => {
+  const app = await renderEditor('/scenes/night');
+  await pressByRole('button', 'More for this scene');
+  await pressByRole('button', 'Duplicate');
+  await pressByRole('button', 'Save scene');
+  expect(getScenes(app)?.[1]).toMatchObject({ name: 'Night 2', actions: [{ targetValue: false }] });
+});
+
+it('explains a name that is taken', async () => {
+  await renderEditor('/scenes/new?roomId=study');
+  typeName('night');
+  await pressByRole('button', 'Save scene');
+  expect(screen.getByText(/already has this name/)).toBeOnTheScreen();
+});
+
+it('needs at least one accessory', async () => {
+  await renderEditor('/scenes/night/edit');
+  await pressByRole('button', 'Remove Lamp');
+  await pressByRole('button', 'Save scene');
+  expect(screen.getByText('A scene needs at least one accessory.')).toBeOnTheScreen();
+});
+
+it('keeps the draft after a failed save', async () => {
+  const { fakes } = await renderEditor('/scenes/night/edit');
+  typeName('Late');
+  fakes.homeGateway.failCall('anyEdit', { reason: 'busy' });
+  await pressByRole('button', 'Save scene');
+  expect(screen.getByText(/Your home is busy/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Late');
+});
+
+it('asks before discarding changes', async () => {
+  await renderEditor('/scenes/night/edit');
+  typeName('Late');
+  await pressByRole('button', 'Back');
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('opens the paywall when the free tier adds an accessory to a scheduled scene', async () => {
+  const freeChoice = { accessoryId: 'lamp', daysAgo: 1 };
+  const app = await renderEditor('/scenes/night/edit', { plan: null, freeChoice });
+  await addThermostat();
+  await pressByRole('button', 'Save scene');
+  expect(app.getPathname()).toBe('/paywall');
+  expect(getScenes(app)?.[0]?.actions).toHaveLength(1);
+});
