@@ -33,7 +33,7 @@ export const rooms = {
     rename: 'Rename room',
     nameLabel: 'Room name',
     renameHint: 'The new name also shows in Apple Home and other apps.',
-    defaultRoom: 'The default room cannot be renamed',
+    defaultRoom: 'The default room cannot be renamed.',
     administratorOnly: 'Only an administrator of this home can make changes.',
     saveAsScene: 'Save as scene',
     saveAsSceneHint: 'Keep the room as it is now',

@@ -8,7 +8,7 @@ import { useSplitLayoutStyles } from './SplitLayout.styles';
 
 /**
  * Shows `list` beside the tab's stack in a wide window. The stack stays mounted at every width, so
- * the route and any typed input survive a resize.
+ * the route and any typed input survive a resize. With no `list`, the stack fills the window.
  */
 export function SplitLayout({ list }: { list: ReactNode }): ReactElement {
   const styles = useSplitLayoutStyles();
@@ -16,7 +16,7 @@ export function SplitLayout({ list }: { list: ReactNode }): ReactElement {
 
   return (
     <View style={styles.row}>
-      {isWide && (
+      {isWide && Boolean(list) && (
         <View style={[styles.listPane, isExpanded && styles.expandedListPane]}>{list}</View>
       )}
       <View style={styles.detailPane}>

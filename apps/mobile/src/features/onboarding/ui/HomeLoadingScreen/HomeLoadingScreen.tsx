@@ -29,7 +29,7 @@ export function HomeLoadingScreen(): ReactElement {
           </View>
         </Card>
         <Skeleton height={20} width={110} />
-        <SkeletonTiles count={6} />
+        <SkeletonTiles count={12} />
       </View>
     </View>
   );

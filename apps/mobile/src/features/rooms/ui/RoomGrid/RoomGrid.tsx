@@ -33,6 +33,7 @@ export function RoomGrid({ rooms }: { rooms: Room[] }): ReactElement {
             <RoomRow
               key={room.id}
               room={room}
+              isCompact={tileColumnCount < 2 * columnCount}
               onPress={() => router.navigate(getRoomHref(room.id))}
             />
           ))}

@@ -29,7 +29,6 @@ export function RoomMenu({ room }: { room: Room }): ReactElement {
   const renameAction: MenuAction = {
     icon: 'pencil-outline',
     label: t('rooms.menu.rename'),
-    subtitle: room.isDefault ? t('rooms.menu.defaultRoom') : undefined,
     isDisabled: !isAdministrator || room.isDefault,
     onPress: () => setIsRenaming(true),
   };
@@ -40,6 +39,7 @@ export function RoomMenu({ room }: { room: Room }): ReactElement {
     isDisabled: !isAdministrator,
     onPress: () => router.push({ pathname: '/scenes/new', params: { roomId: room.id } }),
   };
+  const defaultRoomNote = room.isDefault ? t('rooms.menu.defaultRoom') : undefined;
   const hasSceneTargets = controls.some((control) => control.kind !== 'sensor');
 
   return (
@@ -53,7 +53,7 @@ export function RoomMenu({ room }: { room: Room }): ReactElement {
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title={room.name}
-        subtitle={isAdministrator ? undefined : t('rooms.menu.administratorOnly')}
+        subtitle={isAdministrator ? defaultRoomNote : t('rooms.menu.administratorOnly')}
         actions={hasSceneTargets ? [renameAction, saveAsSceneAction] : [renameAction]}
       />
       <TextPromptSheet

@@ -14,15 +14,18 @@ import { Card } from '@/ui/Card';
 import { useBulkLightWrites } from '../../lib/useBulkLightWrites';
 import { useRoomContents } from '../../lib/useRoomContents';
 import { BulkWriteReport } from '../BulkWriteReport';
-import { RoomStatus } from './RoomStatus';
+import { RoomStatus, STATUS_SENSOR_KINDS } from './RoomStatus';
 import { SharedLightSlider } from './SharedLightSlider';
 
 /** The state of the room, and the controls that apply to all of its lights. */
-export function RoomOverview({ roomId }: { roomId: string }): ReactElement {
+export function RoomOverview({ roomId }: { roomId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { lights } = useRoomContents(roomId);
+  const { lights, sensors } = useRoomContents(roomId);
   const bulkWrites = useBulkLightWrites();
   const kelvinRange = getSharedKelvinRange(lights);
+
+  if (lights.length === 0 && !sensors.some(({ kind }) => STATUS_SENSOR_KINDS.includes(kind)))
+    return null;
 
   return (
     <>

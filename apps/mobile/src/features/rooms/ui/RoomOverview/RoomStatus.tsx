@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { readSensor } from '@/domain/sensor/resolveSensors';
+import type { SensorKind } from '@/domain/sensor/sensorKinds';
 import { getLitLights } from '@/domain/summary/lights';
 import { filterSensorsByKind, findFirstReading } from '@/domain/summary/readings';
 import { formatPercent, formatTemperature, useTemperatureUnit } from '@/features/controls';
@@ -10,6 +11,8 @@ import { useLiveValues } from '@/store/hooks';
 import { AppText } from '@/ui/AppText';
 
 import { useRoomContents } from '../../lib/useRoomContents';
+
+export const STATUS_SENSOR_KINDS: SensorKind[] = ['temperature', 'humidity', 'motion'];
 
 export function RoomStatus({ roomId }: { roomId: string }): ReactElement {
   const { t } = useTranslation();

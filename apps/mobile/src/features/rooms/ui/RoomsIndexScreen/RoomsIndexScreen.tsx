@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useSelectedHome } from '@/store/hooks';
-import { StandaloneScreen } from '@/ui/StandaloneScreen';
 
-import { NoRoomsState } from '../NoRoomsState';
 import { RoomDetailScreen } from '../RoomDetailScreen';
 import { RoomsPane } from '../RoomsPane';
 
@@ -13,11 +11,9 @@ export function RoomsIndexScreen(): ReactElement {
   const { isWide } = useWindowLayout();
   const firstRoom = useSelectedHome()?.rooms[0];
 
-  if (!isWide) return <RoomsPane />;
-  if (firstRoom) return <RoomDetailScreen key={firstRoom.id} roomId={firstRoom.id} />;
-  return (
-    <StandaloneScreen>
-      <NoRoomsState />
-    </StandaloneScreen>
+  return isWide && firstRoom ? (
+    <RoomDetailScreen key={firstRoom.id} roomId={firstRoom.id} />
+  ) : (
+    <RoomsPane />
   );
 }

@@ -6,11 +6,11 @@ import { AddToHomeButton } from '@/features/setup';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useSelectedHome } from '@/store/hooks';
+import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { ListScreen } from '@/ui/Screen';
 
 import { getRoomHref } from '../../lib/getRoomHref';
-import { NoRoomsState } from '../NoRoomsState';
 import { RoomRow } from '../RoomRow';
 
 export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): ReactElement {
@@ -22,6 +22,7 @@ export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): Reac
 
   return (
     <ListScreen
+      isFullWidth
       variant="root"
       title={t('rooms.title')}
       actions={
@@ -45,7 +46,12 @@ export function RoomsPane({ selectedRoomId }: { selectedRoomId?: string }): Reac
           isSelected={room.id === selectedRoomId}
         />
       )}
-      ListEmptyComponent={isWide ? null : <NoRoomsState />}
+      ListEmptyComponent={
+        <EmptyState
+          title={t('rooms.empty.title')}
+          message={t(home?.isAdministrator ? 'rooms.empty.message' : 'rooms.empty.memberMessage')}
+        />
+      }
     />
   );
 }

@@ -10,5 +10,11 @@ export function RoomsSplitView(): ReactElement {
   const selectedRoomId = useSelectedRoomId();
   const firstRoomId = useSelectedHome()?.rooms[0]?.id;
 
-  return <SplitLayout list={<RoomsPane selectedRoomId={selectedRoomId ?? firstRoomId} />} />;
+  return (
+    <SplitLayout
+      list={
+        firstRoomId !== undefined && <RoomsPane selectedRoomId={selectedRoomId ?? firstRoomId} />
+      }
+    />
+  );
 }

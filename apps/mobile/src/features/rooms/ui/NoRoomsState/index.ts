@@ -1,1 +1,0 @@
-export { NoRoomsState } from './NoRoomsState';
