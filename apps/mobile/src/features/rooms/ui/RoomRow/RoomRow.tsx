@@ -27,14 +27,15 @@ export function RoomRow({ room, isCompact, isSelected, onPress }: RoomRowProps):
   const temperature = useLiveValues((values) => findFirstReading(thermometers, values)?.value);
 
   const accessoryText = t('rooms.accessoryCount', { count: accessories.length });
+  const unlitTone = isSelected ? 'accent' : 'neutral';
   const lightText = t('rooms.lightsOn', { count: litCount });
 
   return (
     <ListRow
       variant="card"
       icon={getRoomIcon(room.name)}
-      iconTone={litCount > 0 ? 'lighting' : 'neutral'}
-      isIconSolid={litCount > 0}
+      iconTone={litCount > 0 ? 'lighting' : unlitTone}
+      isIconSolid={litCount > 0 || isSelected}
       title={room.name}
       subtitle={lights.length > 0 ? `${accessoryText} · ${lightText}` : accessoryText}
       value={
