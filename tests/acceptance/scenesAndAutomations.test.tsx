@@ -25,7 +25,11 @@ test('acceptance check 6: a new scene locks the lock and closes the blind', asyn
   await pressByRole('radio', 'Locked');
   await pressByRole('button', 'Done');
   await pressByRole('button', /^Blind/);
-  await pressByRole('radio', 'Closed');
+  fireEvent(
+    screen.getByTestId('slider-target', { includeHiddenElements: true }),
+    'slidingComplete',
+    0,
+  );
   await pressByRole('button', 'Done');
   await pressByRole('button', 'Save scene');
   await pressByRole('button', 'Night, 2 accessories');

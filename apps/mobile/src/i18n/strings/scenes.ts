@@ -46,7 +46,7 @@ export const scenes = {
   editor: {
     newTitle: 'New scene',
     editTitle: 'Edit scene',
-    namePlaceholder: 'Film night',
+    namePlaceholder: 'For example, Film night',
     roomName: '{{room}} scene',
     icon: 'Icon',
     chooseIcon: 'Choose an icon',

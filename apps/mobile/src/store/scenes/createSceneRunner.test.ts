@@ -151,6 +151,13 @@ describe('a scene run', () => {
     expect(await runNight()).toEqual({ status: 'superseded' });
   });
 
+  it('still lists a jammed lock after a later scene has set one of its lights', async () => {
+    await startWithScene({ [LAMP]: true, [LOCK]: LockState.secured });
+    gateway.setFault('lock', { kind: 'jam' });
+    setTimeout(() => stores.scenes.runScene('dark'), 100);
+    expect(getStatuses((await runNight()).report)).toEqual({ lock: 'jammed' });
+  });
+
   it('sends nothing when the user declines to unlock', async () => {
     await startWithScene({ [LAMP]: true, [LOCK]: LockState.unsecured });
     await runNight(0);

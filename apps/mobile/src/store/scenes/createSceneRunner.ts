@@ -4,6 +4,7 @@ import { groupBy } from '@/domain/collection/groupBy';
 import type { Scene } from '@/domain/home/types';
 import {
   getFailedOutcomes,
+  isReportSuccessful,
   mergeRetryOutcomes,
   type SceneOutcome,
   type SceneReport,
@@ -29,7 +30,7 @@ const RETRY_READ_BACK_TIMEOUT_MS = 5_000;
 
 export type SceneRunResult =
   | { status: 'completed'; report: SceneReport }
-  /** `superseded`: a later scene set the same characteristics, so the read-back means nothing. */
+  /** `superseded`: a later scene set some of the same accessories, and none of the rest failed. */
   | { status: 'blocked' | 'declined' | 'notFound' | 'alreadyRunning' | 'superseded' };
 
 export interface SceneRunner {
@@ -104,6 +105,20 @@ export function createSceneRunner(
     return { sceneId: scene.id, sceneName: scene.name, outcomes, hasUnverifiedFailure };
   }
 
+  /** The read-back says nothing about an accessory that a later scene has set since. */
+  function omitSupersededOutcomes(report: SceneReport, targets: SceneTarget[]): SceneRunResult {
+    const supersededIds = new Set(
+      targets
+        .filter(({ characteristic }) => latestSceneIds.get(characteristic.id) !== report.sceneId)
+        .map(({ accessoryId }) => accessoryId),
+    );
+    const outcomes = report.outcomes.filter(({ accessoryId }) => !supersededIds.has(accessoryId));
+    const remainingReport = { ...report, outcomes };
+    return supersededIds.size > 0 && isReportSuccessful(remainingReport)
+      ? { status: 'superseded' }
+      : { status: 'completed', report: remainingReport };
+  }
+
   async function runScene(sceneId: string): Promise<SceneRunResult> {
     const scene = home.getIndex().scenesById.get(sceneId);
     if (!scene) return { status: 'notFound' };
@@ -120,11 +135,7 @@ export function createSceneRunner(
     const report = await sendAndVerify(scene, targets);
     runState.setState(({ [sceneId]: _fraction, ...otherRuns }) => otherRuns, true);
     authorization.reportOutcomes(report.outcomes.map(convertToWriteOutcome));
-
-    const isLatest = targets.every(
-      ({ characteristic }) => latestSceneIds.get(characteristic.id) === sceneId,
-    );
-    return isLatest ? { status: 'completed', report } : { status: 'superseded' };
+    return omitSupersededOutcomes(report, targets);
   }
 
   async function retryFailures(report: SceneReport): Promise<SceneReport> {

@@ -4,7 +4,7 @@ export const useAutomationEditorStyles = createStylesHook(({ colors }) => ({
   timeCard: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
   // The outset makes room for seven full touch targets on a 393 pt phone.
   week: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm - 1 },
-  dayTarget: { minHeight: sizes.touchTarget, padding: spacing.xxs },
+  dayTarget: { minHeight: sizes.touchTarget, padding: spacing.xs },
   inlineDayTarget: { flex: 1 },
   wrappedDayTarget: { width: '25%' },
   day: {

@@ -31,6 +31,10 @@ export interface ControlPickerProps {
   onChange: (actions: SceneAction[]) => void;
 }
 
+function countAccessories(controls: Control[]): number {
+  return new Set(controls.map(({ accessoryId }) => accessoryId)).size;
+}
+
 /** Lists the rooms, and then the controls of the chosen room. */
 export function ControlPicker({ home, actions, onChange }: ControlPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -52,10 +56,11 @@ export function ControlPicker({ home, actions, onChange }: ControlPickerProps): 
   const openRoom = rooms.length === 1 ? rooms[0] : rooms.find(({ id }) => id === roomId);
 
   function formatAddedCount(controls: Control[]): string {
-    const addedCount = controls.filter((control) => addedControls.has(control)).length;
+    const addedCount = countAccessories(controls.filter((control) => addedControls.has(control)));
+    const totalCount = countAccessories(controls);
     return addedCount === 0
-      ? t('scenes.accessoryCount', { count: controls.length })
-      : t('scenes.targets.addedCount', { addedCount, totalCount: controls.length });
+      ? t('scenes.accessoryCount', { count: totalCount })
+      : t('scenes.targets.addedCount', { addedCount, totalCount });
   }
 
   function toggleControl(control: Control): void {
