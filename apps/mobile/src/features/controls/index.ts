@@ -1,17 +1,11 @@
 export { getControlIcon, getControlTone } from './lib/controlPresentations';
-export {
-  getSystemTemperatureUnit,
-  useFormatContext,
-  useTemperatureUnit,
-  type FormatContext,
-} from './lib/formatContext';
-export { formatControlKind, formatControlName, formatControlState } from './lib/formatControl';
-export { formatAccessoryName, formatEditError, formatOutcome } from './lib/formatErrors';
+export { useFormatContext, useTemperatureUnit, type FormatContext } from './lib/formatContext';
+export { formatControlKind, formatControlName } from './lib/formatControl';
+export { formatAccessoryName, formatEditError } from './lib/formatErrors';
 export { formatKelvin, formatPercent, formatTemperature } from './lib/formatQuantities';
 export { formatTargets } from './lib/formatTargets';
 export { getRoomIcon } from './lib/nameIcons';
 export {
-  formatSensorLabel,
   formatSensorName,
   formatSensorValue,
   SENSOR_PRESENTATIONS,

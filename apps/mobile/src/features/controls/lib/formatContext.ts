@@ -1,4 +1,4 @@
-import { getLocales, useLocales } from 'expo-localization';
+import { useLocales } from 'expo-localization';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -12,10 +12,6 @@ import { useRecordValue } from '@/store/hooks';
 export interface FormatContext {
   t: TFunction;
   temperatureUnit: TemperatureUnit;
-}
-
-export function getSystemTemperatureUnit(): TemperatureUnit {
-  return getLocales()[0].temperatureUnit ?? 'celsius';
 }
 
 export function useTemperatureUnit(): TemperatureUnit {
