@@ -106,6 +106,27 @@ describe('what the companion store publishes', () => {
     ]);
   });
 
+  it('does not mark an accessory as unresponsive for a failure in the background', async () => {
+    const { fakes, getLatest } = await startWithFavorite();
+    fakes.appLifecycle.moveToBackground();
+
+    fakes.homeGateway.setReachable('lamp', false);
+    await waitForPublish();
+
+    expect(getLatest().favorites[0]?.isResponding).toBe(true);
+  });
+
+  it('marks an accessory as responding again when it recovers in the background', async () => {
+    const { fakes, getLatest } = await startWithFavorite();
+    fakes.homeGateway.setReachable('lamp', false);
+    fakes.appLifecycle.moveToBackground();
+
+    fakes.homeGateway.setReachable('lamp', true);
+    await waitForPublish();
+
+    expect(getLatest().favorites[0]?.isResponding).toBe(true);
+  });
+
   it('does not advance the time when the app wakes in the background', async () => {
     const { fakes, getLatest } = await startWithFavorite();
     fakes.appLifecycle.moveToBackground();

@@ -63,7 +63,7 @@ export function createCompanionStore(
       ),
       // A pending value could not be taken back once the app is suspended.
       values: { getValue: values.live.getConfirmedValue, isMoving: values.live.isMoving },
-      isResponding: values.live.isResponding,
+      isResponding: observations.isResponding,
       getObservedAt: observations.getObservedAt,
     });
   }

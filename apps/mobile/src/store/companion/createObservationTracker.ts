@@ -9,6 +9,11 @@ import type { CoreStores } from '@/store/createCoreStores';
 export interface ObservationTracker {
   /** In Unix milliseconds. Null for an accessory that has not reported since launch. */
   getObservedAt: (accessoryId: string) => number | null;
+  /**
+   * False only for an accessory that was not responding when the last session ended, and still is
+   * not. Reads also fail just after launch and in the background, which says nothing about it.
+   */
+  isResponding: (accessoryId: string) => boolean;
   beginSession: () => void;
   /** An accessory that reported in the session, and still responds, counts as observed now. */
   endSession: () => void;
@@ -18,13 +23,20 @@ export interface ObservationTracker {
 export function createObservationTracker({ home, values }: CoreStores): ObservationTracker {
   const observedAtByAccessoryId = new Map<string, number>();
   const sessionAccessoryIds = new Set<string>();
+  let unresponsiveAccessoryIds = new Set<string>();
 
   return {
     getObservedAt: (accessoryId) => observedAtByAccessoryId.get(accessoryId) ?? null,
+    isResponding: (accessoryId) =>
+      !unresponsiveAccessoryIds.has(accessoryId) || values.live.isResponding(accessoryId),
     beginSession: () => sessionAccessoryIds.clear(),
     endSession() {
       const respondingIds = [...sessionAccessoryIds].filter(values.live.isResponding);
       for (const id of respondingIds) observedAtByAccessoryId.set(id, Date.now());
+      const accessoryIds = [...home.getIndex().accessoriesById.keys()];
+      unresponsiveAccessoryIds = new Set(
+        accessoryIds.filter((id) => !values.live.isResponding(id)),
+      );
     },
     start: (onReport) =>
       values.subscribeToReports(({ characteristicId }) => {
