@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ServiceType } from '@/domain/hap/serviceTypes';
 import type { Accessory } from '@/domain/home/types';
@@ -82,9 +82,9 @@ describe('"All lights off"', () => {
 
   test('retries only the lights that failed', async () => {
     const { fakes } = await renderRoom(buildLitDimmers(2));
-    fakes.homeGateway.setFault('light-1', { kind: 'unreachable' });
+    await act(async () => fakes.homeGateway.setFault('light-1', { kind: 'unreachable' }));
     await pressByRole('button', 'All lights off');
-    fakes.homeGateway.setFault('light-1', null);
+    await act(async () => fakes.homeGateway.setFault('light-1', null));
     const writeCount = fakes.homeGateway.recordedWrites.length;
 
     await pressByRole('button', 'Try again');

@@ -14,7 +14,6 @@ export const common = {
   loading: 'Loading',
   more: 'More',
   name: 'Name',
-  rename: 'Rename',
   retry: 'Try again',
   save: 'Save',
   search: 'Search',
