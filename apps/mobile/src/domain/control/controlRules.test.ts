@@ -45,6 +45,16 @@ describe('getControlState', () => {
     expect(inspectControl(buildHeaterCooler('Unit', { active: 1 })).state.status).toBe('auto');
   });
 
+  it('uses the target temperature of a heater-cooler that has no thresholds', () => {
+    const unit = buildHeaterCooler('Unit', {
+      active: 1,
+      targetTemperature: 23,
+      heatingThresholdTemperature: undefined,
+      coolingThresholdTemperature: undefined,
+    });
+    expect(inspectControl(unit).state.level).toBe(23);
+  });
+
   it('shows an active alarm ahead of the main reading of a sensor', () => {
     const sensor = buildAccessory('Cellar', [
       defineService('temperatureSensor'),

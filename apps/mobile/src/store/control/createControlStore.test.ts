@@ -107,7 +107,7 @@ describe('the queue of a service', () => {
       await advanceTime(19);
     }
     await writeValue(BRIGHTNESS, 27);
-    expect(getWrittenValues()).toEqual([0, 13, 26, 39, 27]);
+    expect(getWrittenValues()).toEqual([0, 13, 26, 40, 27]);
   });
 
   it('discards queued values after a timeout', async () => {

@@ -6,7 +6,8 @@ import { createTimerMap } from '@/store/async/createTimerMap';
 import { withTimeout } from '@/store/async/withTimeout';
 import type { ValueStore } from '@/store/values/createValueStore';
 
-const SLIDER_INTERVAL_MS = 250;
+/** Just over a quarter of a second, so that no second of a drag holds more than four writes. */
+const SLIDER_INTERVAL_MS = 255;
 
 export interface QueuedWrite {
   accessoryId: string;

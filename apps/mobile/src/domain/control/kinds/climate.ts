@@ -40,9 +40,10 @@ export function getSetpointRoles(control: Control, values: ValueSource): Role[] 
   if (mode === 'auto' && heatingThreshold && coolingThreshold) {
     return ['heatingThreshold', 'coolingThreshold'];
   }
-  if (targetTemperature) return ['targetTemperature'];
+  if (targetTemperature && control.kind === 'thermostat') return ['targetTemperature'];
   if (mode !== 'cool' && heatingThreshold) return ['heatingThreshold'];
-  return mode !== 'heat' && coolingThreshold ? ['coolingThreshold'] : [];
+  if (mode !== 'heat' && coolingThreshold) return ['coolingThreshold'];
+  return targetTemperature ? ['targetTemperature'] : [];
 }
 
 function getState(control: Control, values: ValueSource): ControlState {
@@ -61,6 +62,7 @@ function getSceneRoles(control: Control, values: ValueSource): Role[] {
 }
 
 const CLIMATE_TYPES = {
+  targetTemperature: [Type.targetTemperature],
   currentTemperature: [Type.currentTemperature],
   currentHumidity: [Type.currentRelativeHumidity],
   heatingThreshold: [Type.heatingThresholdTemperature],
@@ -74,7 +76,6 @@ export const thermostatDefinition: ControlDefinition = {
     ...CLIMATE_TYPES,
     mode: [Type.targetHeatingCoolingState],
     activity: [Type.currentHeatingCoolingState],
-    targetTemperature: [Type.targetTemperature],
     targetHumidity: [Type.targetRelativeHumidity],
   },
   getState,
