@@ -2,7 +2,7 @@ import { parseSetupCode } from '@/domain/setupCode/parseSetupCode';
 import type { SetupCode } from '@/domain/setupCode/setupCodes';
 
 /** A stable UUID for the code with `sequenceNumber`. */
-export function getSetupCodeId(sequenceNumber: number): string {
+function getSetupCodeId(sequenceNumber: number): string {
   return `00000000-0000-4000-8000-${String(sequenceNumber).padStart(12, '0')}`;
 }
 

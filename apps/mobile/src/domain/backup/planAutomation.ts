@@ -1,5 +1,5 @@
 import { isGeneratedAutomationName } from '@/domain/automation/generatedNames';
-import type { Automation } from '@/domain/home/types';
+import type { Automation, Schedule } from '@/domain/home/types';
 
 import type { BackupAutomation } from './backupSchema';
 import type { BackupResolver } from './createBackupResolver';
@@ -14,9 +14,9 @@ function getDisplayName({ reference, schedule, action }: BackupAutomation): stri
   return [schedule.time, subject].filter(Boolean).join(' ');
 }
 
-/** An interrupted import can leave a disabled schedule that runs no scene. */
-function isIncomplete({ enabled, trigger, sceneIds }: Automation): boolean {
-  return !enabled && trigger.kind === 'schedule' && sceneIds.length === 0;
+/** Null unless it runs no scene, as after its scene's deletion or an interrupted import. */
+function getIncompleteSchedule({ trigger, sceneIds }: Automation): Schedule | null {
+  return trigger.kind === 'schedule' && sceneIds.length === 0 ? trigger.schedule : null;
 }
 
 /** `availableSceneIds` holds the backup's ids of the scenes that exist or will be created. */
@@ -25,14 +25,15 @@ export function planAutomation(
   backupAutomation: BackupAutomation,
   availableSceneIds: ReadonlySet<string>,
 ): ActionOwnerPlan<AutomationChange> {
-  const { reference, schedule, action } = backupAutomation;
+  const { reference, action } = backupAutomation;
   const name = getDisplayName(backupAutomation);
   const skipAutomation = (reason: SkipReason): ActionOwnerPlan<AutomationChange> => ({
     entry: { name, status: 'skipped', reason },
   });
 
   const automation = resolver.findAutomation(reference);
-  if (automation && !isIncomplete(automation)) return { entry: { name, status: 'unchanged' } };
+  const schedule = automation ? getIncompleteSchedule(automation) : backupAutomation.schedule;
+  if (!schedule) return { entry: { name, status: 'unchanged' } };
   const home = resolver.findHome(reference);
   if (!home) return skipAutomation('unknownHome');
   if (!home.isAdministrator) return skipAutomation('notAdministrator');

@@ -71,6 +71,14 @@ describe('on the same device', () => {
     expect(describeRoutines(source)[0]?.scenes).toEqual(expectedScenes);
   });
 
+  it('returns a deleted scene to its automation, switched off', async () => {
+    await source.stores.scenes.deleteScene('night');
+    await importText(source, text);
+    const { automationsById, scenesById } = source.stores.home.getIndex();
+    const { enabled, sceneIds = [] } = automationsById.get('bedtime') ?? {};
+    expect([enabled, sceneIds.map((id) => scenesById.get(id)?.name)]).toEqual([false, ['Night']]);
+  });
+
   it('changes nothing in a second import', async () => {
     await source.stores.scenes.deleteScene('night');
     await importText(source, text);

@@ -32,6 +32,12 @@ export async function restoreAutomation(
     return result.isSaved ? null : result.reason;
   }
 
+  // An automation must not start running because an import gave it something to run.
+  if (automationId !== null && home.getIndex().automationsById.get(automationId)?.enabled) {
+    const result = await automations.setAutomationEnabled(automationId, false);
+    if (!result.isSaved) return result.reason;
+  }
+
   if (change.action.kind === 'scene') {
     const sceneId = sceneIds.get(change.action.backupSceneId);
     return sceneId ? saveAutomation({ kind: 'scene', sceneId }) : 'sceneNotRestored';
