@@ -13,6 +13,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '..');
 const BUNDLE_ID = 'com.example.porchlight';
 const TEAM_ID = 'ABCDE12345';
 const APP_GROUP = `group.${BUNDLE_ID}`;
+const PODFILE_PROPERTIES = 'ios/Podfile.properties.json';
 const HOMEKIT_ENTITLEMENT = { 'com.apple.developer.homekit': true };
 const APP_GROUP_ENTITLEMENT = { 'com.apple.security.application-groups': [APP_GROUP] };
 
@@ -137,6 +138,7 @@ function checkInfoPlists(): void {
   assert.equal(appInfo.NSMicrophoneUsageDescription, undefined);
   assert.equal(appInfo.RCTAsyncStorageExcludeFromBackup, false);
   assert.equal(appInfo.PorchlightAppGroup, APP_GROUP);
+  assert.match(JSON.stringify(appInfo.UIApplicationSceneManifest), /ExpoAppSceneDelegate/);
   assert.match(JSON.stringify(appInfo.CFBundleURLTypes), /"porchlight"/);
   assert.ok(readPlist('targets/watch/Info.plist').NSHomeKitUsageDescription);
 }
@@ -146,6 +148,7 @@ function checkPrivacyManifests(): void {
     const manifest = readPlist(`${directory}/PrivacyInfo.xcprivacy`);
     assert.equal(manifest.NSPrivacyTracking, false, `${directory} must declare no tracking.`);
   }
+  assert.match(readText(PODFILE_PROPERTIES), /"apple.privacyManifestAggregationEnabled": "false"/);
 }
 
 function checkAssets(): void {
@@ -163,11 +166,25 @@ function checkAssets(): void {
   }
 }
 
+/** Generates the list of modules as `pod install` does. */
 function checkNativeModules(): void {
-  const resolution = runCommand('expo-modules-autolinking', ['resolve', '-p', 'apple', '--json']);
-  assert.match(resolution, /"podName":"PorchlightHome"/);
-  assert.match(resolution, /"podName":"PorchlightBilling"/);
-  assert.match(readText('ios/Podfile.properties.json'), /modules\/porchlight-companion/);
+  const providerPath = 'ios/ExpoModulesProvider.swift';
+  runCommand('expo-modules-autolinking', [
+    'generate-modules-provider',
+    '--platform=apple',
+    `--target=${providerPath}`,
+    '--target-name=Porchlight',
+    `--podfile-properties-file-path=${PODFILE_PROPERTIES}`,
+    '--packages',
+    'porchlight-billing',
+    'porchlight-home',
+  ]);
+  assert.deepEqual(
+    readText(providerPath)
+      .match(/(?<=module: )\w+/g)
+      ?.sort(),
+    ['PorchlightBillingModule', 'PorchlightCompanion', 'PorchlightHomeModule'],
+  );
 }
 
 try {

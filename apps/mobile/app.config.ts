@@ -38,7 +38,7 @@ const config: ExpoConfig = {
       PorchlightAppGroup: appGroup,
       RCTAsyncStorageExcludeFromBackup: false,
     },
-    // Includes the reasons of the dependencies, since the manifests of static pods can be missed.
+    // Must include the reasons in the manifests of the dependencies, which are not aggregated.
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -66,6 +66,17 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-localization',
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // An app built with Xcode 27 is terminated at launch without the scene life cycle.
+          enableSceneSupport: true,
+          // `pod install` would add the app's manifest to the watch target, which has its own.
+          privacyManifestAggregationEnabled: false,
+        },
+      },
+    ],
     [
       'expo-splash-screen',
       {
