@@ -1,6 +1,9 @@
 import { setUpBrowserSuite } from '../support/browser/setUpBrowserSuite';
 
 const PRESS_DURATION_MS = 200;
+const DROP_DURATION_MS = 1_500;
+/** In a browser, a first step beyond the 15 px touch slop goes to the scroll view instead. */
+const MOVE_STEP_COUNT = 80;
 
 const { openApp } = setUpBrowserSuite();
 
@@ -12,9 +15,12 @@ test('a scene dragged under another heading joins that folder', async () => {
   await page.getByTestId('drag-morning').hover();
   await page.mouse.down();
   await page.waitForTimeout(PRESS_DURATION_MS);
-  await page.mouse.move(targetBox.x, targetBox.y + targetBox.height / 2, { steps: 20 });
+  await page.mouse.move(targetBox.x, targetBox.y + targetBox.height / 2, {
+    steps: MOVE_STEP_COUNT,
+  });
   await page.waitForTimeout(PRESS_DURATION_MS);
   await page.mouse.up();
+  await page.waitForTimeout(DROP_DURATION_MS);
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Details for Morning' }).click();
 
