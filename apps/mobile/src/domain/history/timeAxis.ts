@@ -1,5 +1,6 @@
 import type { ChartRange } from './chartRanges';
 import { isWithinSpan } from './coverage';
+import { DAY_MS } from './durations';
 import type { TimeSpan } from './types';
 
 const TICK_INTERVAL_HOURS: Record<ChartRange, number> = { day: 6, week: 24, month: 6 * 24 };
@@ -28,7 +29,16 @@ export function getLocalIntervals(span: TimeSpan, intervalHours: number): TimeSp
 export function getTimeTicks(range: ChartRange, span: TimeSpan): number[] {
   const marginMs = (span.endMs - span.startMs) * TICK_MARGIN_RATIO;
   const innerSpan = { startMs: span.startMs + marginMs, endMs: span.endMs - marginMs };
-  return getLocalIntervals(span, TICK_INTERVAL_HOURS[range])
-    .map(({ startMs }) => startMs)
-    .filter((timeMs) => isWithinSpan(timeMs, innerSpan));
+  return (
+    getLocalIntervals(span, TICK_INTERVAL_HOURS[range])
+      // A weekday names the whole day, so it goes under the middle of it.
+      .map(({ startMs }) => (range === 'week' ? startMs + DAY_MS / 2 : startMs))
+      .filter((timeMs) => isWithinSpan(timeMs, innerSpan))
+  );
+}
+
+/** Drops every second one of the evenly spaced `ticks` if they are closer than `minSpacingMs`. */
+export function thinTicks(ticks: number[], minSpacingMs: number): number[] {
+  const [first = 0, second = Infinity] = ticks;
+  return second - first < minSpacingMs ? ticks.filter((_, index) => index % 2 === 0) : ticks;
 }

@@ -9,7 +9,7 @@ export const sensors = {
   },
   missing: {
     title: 'This sensor is not in your home',
-    message: 'If it comes back, its history comes back with it.',
+    message: 'Its history is kept in case it returns.',
     action: 'See all sensors',
   },
   now: '{{name}} now',

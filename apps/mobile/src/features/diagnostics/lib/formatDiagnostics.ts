@@ -83,12 +83,15 @@ function formatRange(characteristic: Characteristic, t: TFunction): string | nul
   return max && t('diagnostics.range.upTo', { max });
 }
 
-/** The type id, format and declared range. */
-export function formatCharacteristicMetadata(characteristic: Characteristic, t: TFunction): string {
+/** The type id, format and declared range, as lines. A vendor type fills a line of its own. */
+export function formatCharacteristicMetadata(
+  characteristic: Characteristic,
+  t: TFunction,
+): string[] {
   const { type, format, step, validValues } = characteristic;
   const stepText = step ? formatBound(step) : null;
-  return [
-    t('diagnostics.type', { type }),
+  const typeText = t('diagnostics.type', { type });
+  const formatText = [
     format,
     formatRange(characteristic, t),
     stepText && t('diagnostics.range.step', { step: stepText }),
@@ -96,6 +99,9 @@ export function formatCharacteristicMetadata(characteristic: Characteristic, t: 
   ]
     .filter(Boolean)
     .join(SEPARATOR);
+  return getTypeOrigin(type) === 'vendor'
+    ? [typeText, formatText]
+    : [typeText + SEPARATOR + formatText];
 }
 
 export function formatPermissions({ permissions }: Characteristic, t: TFunction): string {

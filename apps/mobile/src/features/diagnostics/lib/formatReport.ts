@@ -44,7 +44,7 @@ export function formatReport(
       `${title.join(': ')} (${formatServiceMetadata(service, t)})`,
       ...service.characteristics.flatMap((characteristic) => [
         `  ${redactText(formatCharacteristicTitle(characteristic, t))}: ${formatValue(characteristic)}`,
-        `    ${formatCharacteristicMetadata(characteristic, t)} (${formatPermissions(characteristic, t)})`,
+        `    ${formatCharacteristicMetadata(characteristic, t).join(' · ')} (${formatPermissions(characteristic, t)})`,
       ]),
     ];
   }

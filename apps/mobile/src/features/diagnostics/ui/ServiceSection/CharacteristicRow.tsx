@@ -29,7 +29,7 @@ export function CharacteristicRow({
   const description = describeValue(characteristic, value);
   const title = formatCharacteristicTitle(characteristic, t);
   const valueText = formatValueDescription(description, t);
-  const metadata = formatCharacteristicMetadata(characteristic, t);
+  const metadataLines = formatCharacteristicMetadata(characteristic, t);
   const permissions = formatPermissions(characteristic, t);
   const warning = hasReadFailed ? t('diagnostics.readFailed') : null;
 
@@ -37,7 +37,9 @@ export function CharacteristicRow({
     <View
       accessible
       role="group"
-      aria-label={[title, valueText, warning, metadata, permissions].filter(Boolean).join(', ')}
+      aria-label={[title, valueText, warning, metadataLines.join(' · '), permissions]
+        .filter(Boolean)
+        .join(', ')}
       style={styles.row}
     >
       <View style={styles.line}>
@@ -58,12 +60,16 @@ export function CharacteristicRow({
         </AppText>
       )}
       <View style={styles.line}>
-        <AppText variant="caption" tone="secondary" style={styles.wrappingText}>
-          {metadata}
-        </AppText>
-        <AppText variant="caption" tone="secondary" style={styles.wrappingText}>
-          {permissions}
-        </AppText>
+        {[...metadataLines, permissions].map((text, index) => (
+          <AppText
+            key={text}
+            variant="caption"
+            tone="secondary"
+            style={index < metadataLines.length - 1 ? styles.fullWidthText : styles.wrappingText}
+          >
+            {text}
+          </AppText>
+        ))}
       </View>
     </View>
   );

@@ -11,5 +11,6 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  fullWidthText: { width: '100%' },
   wrappingText: { maxWidth: '100%' },
 });

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { AppText } from '@/ui/AppText';
 import { RowGroupItem } from '@/ui/RowGroup';
-import { SectionHeader } from '@/ui/SectionHeader';
 
 import type { SensorEntry } from '../../lib/listSensorEntries';
 import { SensorRow } from '../SensorRow';
@@ -29,7 +29,9 @@ export function SensorListItem({
     <View>
       {entry.isFirstInRoom && (
         <View style={[styles.roomHeader, !isFirstInList && styles.laterRoomHeader]}>
-          <SectionHeader title={entry.roomName} />
+          <AppText role="heading" variant="heading">
+            {entry.roomName}
+          </AppText>
         </View>
       )}
       {isWide ? (

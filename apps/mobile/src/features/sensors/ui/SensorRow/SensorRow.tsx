@@ -43,7 +43,7 @@ export function SensorRow({ sensor, inactiveText, ...rowProps }: SensorRowProps)
       value={isResponding ? valueText : context.t('controls.noResponse')}
       icon={icon}
       iconTone={isNeutral ? 'neutral' : tone}
-      isIconSolid={isActive || rowProps.isSelected}
+      isIconSolid={isBinaryKind(sensor.kind) ? isActive : rowProps.isSelected}
     />
   );
 }

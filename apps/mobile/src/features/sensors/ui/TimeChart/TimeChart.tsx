@@ -5,7 +5,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { CartesianChart, type ChartBounds, type PointsArray } from 'victory-native';
 
 import type { ChartRange } from '@/domain/history/chartRanges';
-import { getTimeTicks } from '@/domain/history/timeAxis';
+import { getTimeTicks, thinTicks } from '@/domain/history/timeAxis';
 import type { TimeSpan } from '@/domain/history/types';
 import { fontAssets, spacing, typography, useAppTheme } from '@/theme';
 
@@ -18,6 +18,8 @@ import { CursorLine } from './CursorLine';
 /** A horizontal drag of this many points scrubs, and a vertical one scrolls the screen. */
 const DRAG_THRESHOLD = 8;
 const MAX_AXIS_FONT_SCALE = 1.3;
+/** The width that a time label needs, in multiples of the font size. */
+const TICK_LABEL_EMS: Record<ChartRange, number> = { day: 3.3, week: 2.3, month: 3.7 };
 const Y_KEYS: 'y'[] = ['y'];
 
 /** A null `y` breaks a line. It is a type alias because victory-native needs an index signature. */
@@ -62,10 +64,14 @@ export function TimeChart({
   const timeContext = useTimeContext();
   const height = useChartHeight();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
-  const font = useFont(fontAssets.regular, typography.footnote.fontSize * fontScale);
+  const fontSize = typography.footnote.fontSize * fontScale;
+  const font = useFont(fontAssets.regular, fontSize);
   const [bounds, setBounds] = useState<ChartBounds>({ left: 0, right: 1, top: 0, bottom: 1 });
   const msPerPoint = (span.endMs - span.startMs) / (bounds.right - bounds.left);
-  const timeTicks = getTimeTicks(range, span);
+  const timeTicks = thinTicks(
+    getTimeTicks(range, span),
+    TICK_LABEL_EMS[range] * fontSize * msPerPoint,
+  );
   const axisStyle = { font, labelColor: colors.textSecondary, lineColor: colors.divider };
 
   const scrubTo = ({ x }: { x: number }): void =>
