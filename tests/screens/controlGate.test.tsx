@@ -45,7 +45,7 @@ describe('before a free accessory is chosen', () => {
 
   test('an unreachable accessory does not take the choice', async () => {
     const { fakes } = await renderApp({ fixture: 'free-tier' });
-    fakes.homeGateway.setFault('reading-lamp', { kind: 'unreachable' });
+    act(() => fakes.homeGateway.setFault('reading-lamp', { kind: 'unreachable' }));
 
     await pressByTestId(READING_LAMP_TILE);
     await pressByTestId(PENDANT_TILE);
