@@ -1,5 +1,5 @@
 import type { HomeIndex } from '@/domain/home/HomeIndex';
-import type { Automation, Home, Scene } from '@/domain/home/types';
+import type { Home, Scene } from '@/domain/home/types';
 import { resolveReference } from '@/domain/reference/references';
 import type { Reference } from '@/domain/reference/referenceSchemas';
 import type { Rename } from '@/domain/rename/renames';
@@ -12,7 +12,6 @@ export interface BackupResolver {
   resolveId: (reference: Reference) => string | null;
   findHome: (reference: Reference) => Home | undefined;
   findScene: (reference: Reference<'scene'>) => Scene | undefined;
-  findAutomation: (reference: Reference<'automation'>) => Automation | undefined;
 }
 
 /** `reference` as it was before `rename`, or null if the rename does not concern it. */
@@ -70,8 +69,5 @@ export function createBackupResolver(index: HomeIndex, renames: Rename[]): Backu
     findScene: (reference) =>
       index.scenesById.get(reference.id) ??
       findHome(reference)?.scenes.find(({ name }) => areNamesSimilar(name, reference.name)),
-    findAutomation: (reference) =>
-      index.automationsById.get(reference.id) ??
-      findHome(reference)?.automations.find(({ name }) => areNamesSimilar(name, reference.name)),
   };
 }

@@ -19,10 +19,14 @@ function getIncompleteSchedule({ trigger, sceneIds }: Automation): Schedule | nu
   return trigger.kind === 'schedule' && sceneIds.length === 0 ? trigger.schedule : null;
 }
 
-/** `availableSceneIds` holds the backup's ids of the scenes that exist or will be created. */
+/**
+ * `automation` is the local match, if there is one. `availableSceneIds` holds the backup's ids of
+ * the scenes that exist or will be created.
+ */
 export function planAutomation(
   resolver: BackupResolver,
   backupAutomation: BackupAutomation,
+  automation: Automation | undefined,
   availableSceneIds: ReadonlySet<string>,
 ): ActionOwnerPlan<AutomationChange> {
   const { reference, action } = backupAutomation;
@@ -31,7 +35,6 @@ export function planAutomation(
     entry: { name, status: 'skipped', reason },
   });
 
-  const automation = resolver.findAutomation(reference);
   const schedule = automation ? getIncompleteSchedule(automation) : backupAutomation.schedule;
   if (!schedule) return { entry: { name, status: 'unchanged' } };
   const home = resolver.findHome(reference);

@@ -12,6 +12,7 @@ import {
   type PlanEntry,
   type RenameChange,
 } from './importPlan';
+import { matchAutomations } from './matchAutomations';
 import { planAutomation } from './planAutomation';
 import { planScene, planSceneMeta } from './planScenes';
 
@@ -104,8 +105,9 @@ export function planImport(
     ...sceneIdsByBackupId.keys(),
     ...getPendingChanges(scenes).map(({ backupSceneId }) => backupSceneId),
   ]);
+  const localAutomations = matchAutomations(resolver, backup.automations);
   const automationPlans = backup.automations.map((automation) =>
-    planAutomation(resolver, automation, availableSceneIds),
+    planAutomation(resolver, automation, localAutomations.get(automation), availableSceneIds),
   );
 
   return {

@@ -1,14 +1,19 @@
 import type { Backup } from '@/domain/backup/backupSchema';
-import { getPendingChanges, type ImportPlan } from '@/domain/backup/importPlan';
+import { getPendingChanges, type ImportPlan, type SceneChange } from '@/domain/backup/importPlan';
 import { insertInBackupOrder } from '@/domain/backup/insertInBackupOrder';
 import { createReference } from '@/domain/reference/references';
 import { arrangeSceneMeta, resolveFolderName } from '@/domain/scene/sceneMeta';
+import type { HomeGateway } from '@/platform/homeGateway/HomeGateway';
+import type { AuthorizedEditResult } from '@/store/scenes/authorizeActions';
+import { runTransaction } from '@/store/scenes/runTransaction';
+import { createSceneWithActions } from '@/store/scenes/sceneSteps';
 
 import type { BackupSources } from './BackupSources';
 import type { ChangeOutcomes } from './importReport';
 import { restoreAutomation } from './restoreAutomation';
 
 interface ImportContext {
+  homeGateway: HomeGateway;
   stores: BackupSources;
   backup: Backup;
   plan: ImportPlan;
@@ -40,16 +45,31 @@ async function restoreNames({ stores, plan, outcomes }: ImportContext): Promise<
   }
 }
 
-async function restoreScenes({ stores, plan, sceneIds, outcomes }: ImportContext): Promise<void> {
+function restoreScene(
+  { homeGateway, stores }: ImportContext,
+  { homeId, sceneId, name, actions }: SceneChange,
+): Promise<AuthorizedEditResult<string>> {
+  // saveScene would reload the homes for each scene. No automation runs a new one, so it is ungated.
+  if (sceneId === null) {
+    const index = stores.home.getIndex();
+    return runTransaction((applyStep) =>
+      createSceneWithActions({ homeGateway, index, applyStep }, homeId, name, actions),
+    );
+  }
   const { record, saveScene } = stores.scenes;
+  const { folder = null, icon = null } =
+    record.getValue().find(({ reference }) => reference.id === sceneId) ?? {};
+  return saveScene({ homeId, sceneId, name, actions, folder, icon });
+}
+
+async function restoreScenes(context: ImportContext): Promise<void> {
+  const { stores, plan, sceneIds, outcomes } = context;
   for (const change of getPendingChanges(plan.entries.scenes)) {
-    const { backupSceneId, ...draft } = change;
-    const { folder = null, icon = null } =
-      record.getValue().find(({ reference }) => reference.id === draft.sceneId) ?? {};
-    const result = await saveScene({ ...draft, folder, icon });
-    if (result.isSaved) sceneIds.set(backupSceneId, result.value);
+    const result = await restoreScene(context, change);
+    if (result.isSaved) sceneIds.set(change.backupSceneId, result.value);
     outcomes.set(change, result.isSaved ? null : result.reason);
   }
+  await stores.home.reloadHomes();
 }
 
 async function restoreSceneMeta(context: ImportContext): Promise<void> {
@@ -86,17 +106,19 @@ async function restoreAutomations(context: ImportContext): Promise<void> {
  * edits one at a time. A failed change does not stop the others. Never rejects.
  */
 export async function applyImportPlan(
+  homeGateway: HomeGateway,
   stores: BackupSources,
   backup: Backup,
   plan: ImportPlan,
 ): Promise<ChangeOutcomes> {
   const sceneIds = new Map(plan.sceneIdsByBackupId);
-  const context: ImportContext = { stores, backup, plan, sceneIds, outcomes: new Map() };
+  const outcomes: ChangeOutcomes = new Map();
+  const context = { homeGateway, stores, backup, plan, sceneIds, outcomes };
   await restoreSetupCodes(context);
   await restoreFavorites(context);
   await restoreNames(context);
   await restoreScenes(context);
   await restoreSceneMeta(context);
   await restoreAutomations(context);
-  return context.outcomes;
+  return outcomes;
 }

@@ -44,7 +44,7 @@ export interface BackupStore {
 }
 
 export function createBackupStore(
-  { backupFileTransfer }: StoreDependencies,
+  { backupFileTransfer, homeGateway }: StoreDependencies,
   stores: BackupSources,
 ): BackupStore {
   const { home, favorites, scenes, automations, homeEdits, vault } = stores;
@@ -131,7 +131,8 @@ export function createBackupStore(
       // The homes can have changed since the preview.
       await home.reloadHomes();
       const plan = await createPlan(backup);
-      const report = createImportReport(plan, await applyImportPlan(stores, backup, plan));
+      const outcomes = await applyImportPlan(homeGateway, stores, backup, plan);
+      const report = createImportReport(plan, outcomes);
       setImportState({ ...state, step: 'finished', report });
     },
     dismissImport() {

@@ -235,3 +235,38 @@ describe('renames', () => {
     expect(source.stores.home.getIndex().accessoriesById.get('lamp')?.name).toBe('Tall lamp');
   });
 });
+
+describe('an automation with a generated name', () => {
+  const getMorningAutomations = (app: RunningStores) =>
+    getHomes(app)[0]?.automations.filter(({ name }) => name.startsWith('Porchlight 0700')) ?? [];
+
+  async function replaceMorningAutomation(): Promise<void> {
+    const { automations } = source.stores;
+    await automations.deleteAutomation(getMorningAutomations(source)[0]?.id ?? '');
+    await automations.saveAutomation({
+      homeId: 'home',
+      automationId: null,
+      schedule: { time: '07:00', days: [6, 7] },
+      action: { kind: 'scene', sceneId: 'read' },
+    });
+  }
+
+  it('is restored beside a different one that was created at the same time', async () => {
+    await replaceMorningAutomation();
+    await importText(source, text);
+    expect(getMorningAutomations(source).map(({ enabled }) => enabled)).toEqual([true, false]);
+  });
+
+  it('is not restored again under its new name', async () => {
+    await replaceMorningAutomation();
+    await importText(source, text);
+    await importText(source, text);
+    expect(getMorningAutomations(source)).toHaveLength(2);
+  });
+
+  it('is recognized after every id changes', async () => {
+    source.fakes.homeGateway.regenerateIds();
+    await importText(source, text);
+    expect(getMorningAutomations(source)).toHaveLength(1);
+  });
+});

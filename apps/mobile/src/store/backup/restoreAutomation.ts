@@ -1,5 +1,9 @@
 import { getSceneAutomations, type AutomationAction } from '@/domain/automation/automationRules';
-import { isGeneratedSceneName } from '@/domain/automation/generatedNames';
+import {
+  createAutomationName,
+  isGeneratedAutomationName,
+  isGeneratedSceneName,
+} from '@/domain/automation/generatedNames';
 import type { AutomationChange } from '@/domain/backup/importPlan';
 import { isActionSubset } from '@/domain/backup/planActions';
 import type { Home, Scene, SceneAction } from '@/domain/home/types';
@@ -23,7 +27,13 @@ export async function restoreAutomation(
   change: AutomationChange,
   sceneIds: ReadonlyMap<string, string>,
 ): Promise<ImportFailureReason | null> {
-  const { homeId, automationId, name, schedule } = change;
+  const { homeId, automationId, schedule } = change;
+  const currentHome = home.getIndex().homesById.get(homeId);
+  if (!currentHome) return 'notFound';
+  // A later automation at the same time can have received the generated name.
+  const name = isGeneratedAutomationName(change.name)
+    ? createAutomationName(currentHome, schedule.time)
+    : change.name;
 
   async function saveAutomation(action: AutomationAction): Promise<ImportFailureReason | null> {
     const result = await (automationId === null
@@ -44,8 +54,7 @@ export async function restoreAutomation(
   }
 
   const { actions } = change.action;
-  const currentHome = home.getIndex().homesById.get(homeId);
-  const orphanedScene = currentHome && findOrphanedScene(currentHome, actions);
+  const orphanedScene = findOrphanedScene(currentHome, actions);
   if (!orphanedScene) return saveAutomation(change.action);
 
   const sceneId = orphanedScene.id;
