@@ -1,17 +1,18 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
 import { createDeviceBackupFileTransfer } from './createDeviceBackupFileTransfer';
 
 const mockFiles = new Map<string, string>();
 
-jest.mock('expo-document-picker', () => ({}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
     uri: string;
     exists = true;
-    constructor(parent: { uri: string }, name: string) {
-      this.uri = `${parent.uri}/${name}`;
+    constructor(parent: { uri: string } | string, name: string) {
+      this.uri = typeof parent === 'string' ? parent : `${parent.uri}/${name}`;
     }
     create() {}
     write(text: string) {
@@ -37,8 +38,19 @@ it('deletes the temporary file when sharing fails', async () => {
   expect(mockFiles.size).toBe(0);
 });
 
-it('deletes at launch the files of an interrupted transfer', () => {
-  mockFiles.set('cache/backup-export/backup.json', '{}').set('cache/DocumentPicker/1.json', '{}');
+it('deletes at launch the file of an interrupted export', () => {
+  mockFiles.set('cache/backup-export/backup.json', '{}');
   createDeviceBackupFileTransfer();
+  expect(mockFiles.size).toBe(0);
+});
+
+it('leaves no copy of a picked file once it is discarded', async () => {
+  // As in DocumentPickerModule.swift, which opens the picker with `asCopy: true`.
+  jest.mocked(getDocumentAsync).mockImplementation(async (options) => {
+    const uri = options?.copyToCacheDirectory ? 'cache/backup.json' : 'tmp/Inbox/backup.json';
+    mockFiles.set('tmp/Inbox/backup.json', '{}').set(uri, '{}');
+    return { canceled: false, assets: [{ uri, name: 'backup.json', lastModified: 0 }] };
+  });
+  (await createDeviceBackupFileTransfer().pickFile())?.discard();
   expect(mockFiles.size).toBe(0);
 });

@@ -5,22 +5,19 @@ import { shareAsync } from 'expo-sharing';
 import type { BackupFileTransfer } from './BackupFileTransfer';
 
 const EXPORT_DIRECTORY_NAME = 'backup-export';
-/** Where expo-document-picker puts its copy of the picked file. */
-const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 function deleteIfPresent(entry: File | Directory): void {
   try {
     if (entry.exists) entry.delete();
   } catch {
-    // The transfer itself has finished, and the next launch repeats the deletion.
+    // The transfer itself has finished. The next launch or the system deletes the file.
   }
 }
 
 export function createDeviceBackupFileTransfer(): BackupFileTransfer {
   const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  // A termination during a transfer leaves its temporary file, which can hold setup codes.
+  // A termination during an export leaves its temporary file, which can hold setup codes.
   deleteIfPresent(exportDirectory);
-  deleteIfPresent(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
 
   return {
     async shareFile(fileName, text) {
@@ -36,7 +33,9 @@ export function createDeviceBackupFileTransfer(): BackupFileTransfer {
     },
     async pickFile() {
       // Any type is allowed, because an editor or a mail app can change the file's extension.
-      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+      // iOS already copies the file into the app's temporary directory. With a second copy in the
+      // cache, the path of the first would be unknown, and it could not be deleted.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
       const asset = assets?.[0];
       if (!asset) return null;
       const file = new File(asset.uri);
