@@ -21,3 +21,8 @@ it('keeps two accessories that share a code apart', () => {
 it('reports a code whose saved digits were edited since', () => {
   expect(findMissingCodes([buildSetupCode(1)], [typedCode])).toEqual([typedCode]);
 });
+
+it('lets a code that was saved again stand for only one of the accessories that share it', () => {
+  const secondCode = buildSetupCode(3, { input: '34970112332' });
+  expect(findMissingCodes([scannedCode], [typedCode, secondCode])).toEqual([secondCode]);
+});

@@ -69,6 +69,12 @@ it('recovers every code from a damaged index', async () => {
   expect(await readCodes(storage)).toEqual(codes);
 });
 
+it('recovers every code from a lost index', async () => {
+  const { storage, codes } = await createRepository(3);
+  storage.items.delete('vault.index');
+  expect(await readCodes(storage)).toEqual(codes);
+});
+
 it('rejects an index from a newer version', async () => {
   const { storage } = await createRepository(1);
   storage.items.set('vault.index', '{"version":2}');

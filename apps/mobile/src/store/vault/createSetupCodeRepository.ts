@@ -59,13 +59,13 @@ export function createSetupCodeRepository(storage: SecureStorage): SetupCodeRepo
 
   async function readSlotCount(): Promise<number> {
     const text = await storage.getItem(INDEX_KEY);
-    if (text === null) return 0;
+    if (text === null && (await storage.getItem(getSlotKey(0))) === null) return 0;
     const result = v.safeParse(indexSchema, text);
     if (result.success) return result.output.slotCount;
     if (v.safeParse(newerIndexSchema, text).success) {
       throw new Error(`"${INDEX_KEY}" has a format version above ${FORMAT_VERSION}`);
     }
-    // Reading every possible slot recovers all codes from a damaged index.
+    // Reading every possible slot recovers all codes from a damaged or lost index.
     return MAX_SETUP_CODE_COUNT;
   }
 
