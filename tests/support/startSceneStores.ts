@@ -12,13 +12,16 @@ export const PENDANT = 'pendant.lightbulb.on';
 export const LOCK = 'lock.lockMechanism.lockTargetState';
 export const BLIND = 'blind.windowCovering.targetPosition';
 
-interface SceneHomeOptions extends Partial<Omit<Home, 'rooms' | 'accessories'>> {
+export interface SceneHomeOptions extends Partial<Omit<Home, 'rooms' | 'accessories'>> {
   accessories?: Accessory[];
   /** Starts on the free tier, with this accessory chosen or, for null, with none. */
   freeAccessoryId?: string | null;
 }
 
-export function buildActions(targets: Record<string, TargetValue>): SceneAction[] {
+/** Target values by characteristic id. */
+export type Targets = Record<string, TargetValue>;
+
+export function buildActions(targets: Targets): SceneAction[] {
   return buildScene('Actions', targets).actions;
 }
 

@@ -11,7 +11,7 @@ export interface AutomationSettings {
   action: AutomationAction;
 }
 
-export type HubProblem = 'noHub' | 'hubDisconnected';
+type HubProblem = 'noHub' | 'hubDisconnected';
 
 export type BlockedReason = HubProblem | NonNullable<Automation['blockedReason']> | 'noActions';
 

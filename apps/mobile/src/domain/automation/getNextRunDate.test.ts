@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { runInThisContext } from 'node:vm';
 
+import type { Schedule } from '@/domain/home/types';
+
 import { getNextRunDate } from './getNextRunDate';
 import { EVERY_DAY } from './schedule';
 
@@ -88,7 +90,7 @@ describe.each([
     createDates('2027-03-07', '2027-04-05'),
     createDates('2027-08-30', '2027-11-08'),
   );
-  const assertProperty = (predicate) =>
+  const assertProperty = (predicate: (schedule: Schedule, now: Date) => boolean | void) =>
     fc.assert(fc.property(schedules, dates, predicate), PROPERTY_OPTIONS);
 
   beforeAll(() => {

@@ -10,6 +10,7 @@ import {
   buildSensor,
   buildThermostat,
 } from '../../../../../dev/builders';
+import { buildActions, type Targets } from '../../../../../tests/support/startSceneStores';
 import { captureRoomActions, createInitialActions, replaceControlActions } from './sceneActions';
 import { suggestSceneIcon } from './sceneIcons';
 import { isSceneActive, resolveSceneTargets } from './sceneTargets';
@@ -22,13 +23,13 @@ function indexRoom(...accessories: Accessory[]) {
     isMoving: () => false,
     isResponding: (id: string) => index.accessoriesById.get(id)?.reachable ?? false,
   };
-  return { index, values, controls: index.controlsByRoomId.get('room') };
+  const [firstControl] = index.controlsByRoomId.get('room') ?? [];
+  if (!firstControl) throw new Error('accessories must include one with a control');
+  return { index, values, firstControl };
 }
 
-const buildActions = (targets) => buildScene('Scene', targets).actions;
-
 describe('isSceneActive', () => {
-  function checkScene(accessory: Accessory, targets): boolean {
+  function checkScene(accessory: Accessory, targets: Targets): boolean {
     const { index, values } = indexRoom(accessory);
     return isSceneActive(resolveSceneTargets(index, buildActions(targets)), values);
   }
@@ -63,8 +64,8 @@ describe('isSceneActive', () => {
 
 describe('createInitialActions', () => {
   function getInitialActions(accessory: Accessory) {
-    const { controls, values } = indexRoom(accessory);
-    return createInitialActions(controls[0], values);
+    const { firstControl, values } = indexRoom(accessory);
+    return createInitialActions(firstControl, values);
   }
 
   it('starts from the current state', () => {
@@ -103,10 +104,10 @@ it('leaves an unlocked door out of a captured room', () => {
 });
 
 it('keeps the position of a control whose actions are replaced', () => {
-  const { controls } = indexRoom(buildLight('A'), buildLight('B'));
+  const { firstControl } = indexRoom(buildLight('A'), buildLight('B'));
   const actions = buildActions({ 'a.lightbulb.on': true, 'b.lightbulb.on': true });
   expect(
-    replaceControlActions(actions, controls[0], buildActions({ 'a.lightbulb.on': false })),
+    replaceControlActions(actions, firstControl, buildActions({ 'a.lightbulb.on': false })),
   ).toEqual(buildActions({ 'a.lightbulb.on': false, 'b.lightbulb.on': true }));
 });
 

@@ -20,7 +20,7 @@ export interface ControlActions {
   actions: SceneAction[];
 }
 
-export interface ActionDifference {
+interface ActionDifference {
   /** Actions that are new, or whose target has changed. */
   changedActions: SceneAction[];
   removedActions: SceneAction[];

@@ -2,8 +2,7 @@ import type { ScenePlacement } from './sceneMeta';
 import { groupScenesByFolder, type VisibleScene } from './sceneSections';
 
 /** A row of the list in which scenes are dragged: a folder's heading, or a scene beneath one. */
-export type OrderRow =
-  { type: 'folder'; folder: string | null } | { type: 'scene'; scene: VisibleScene };
+type OrderRow = { type: 'folder'; folder: string | null } | { type: 'scene'; scene: VisibleScene };
 
 /** Ends with the heading for scenes without a folder, even when empty, so that it takes a drop. */
 export function createOrderRows(scenes: VisibleScene[]): OrderRow[] {

@@ -13,7 +13,7 @@ export interface VisibleScene extends Scene {
   icon: SceneIcon;
 }
 
-export interface SceneSection {
+interface SceneSection {
   folder: string | null;
   scenes: VisibleScene[];
 }

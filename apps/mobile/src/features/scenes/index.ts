@@ -5,4 +5,3 @@ export { SceneIndexScreen } from './ui/SceneIndexScreen';
 export { SceneResultSheet } from './ui/SceneResultSheet';
 export { SceneTabLayout } from './ui/SceneTabLayout';
 export { SceneTile } from './ui/SceneTile';
-export { useSceneRunner } from './lib/useSceneRunner';

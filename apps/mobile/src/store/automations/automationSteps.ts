@@ -19,7 +19,7 @@ export interface SavedIds {
 }
 
 /** An existing automation that the editor can represent. */
-export interface EditedAutomation {
+interface EditedAutomation {
   automation: Automation;
   schedule: Schedule;
   backingScene: Scene | undefined;

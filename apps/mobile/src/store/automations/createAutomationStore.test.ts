@@ -1,7 +1,10 @@
-import { getBlockedReason } from '@/domain/automation/automationRules';
+import { getBlockedReason, type AutomationAction } from '@/domain/automation/automationRules';
 import { LockState } from '@/domain/hap/enumValues';
+import type { Home } from '@/domain/home/types';
 
 import { buildAutomation, buildScene } from '../../../../../dev/builders';
+import type { FakeHomeGateway } from '../../../../../dev/fakes/homeGateway/FakeHomeGateway';
+import type { RunningStores } from '../../../../../tests/support/startAppStores';
 import {
   buildActions,
   LAMP,
@@ -9,26 +12,39 @@ import {
   LOCK,
   PENDANT,
   startSceneStores,
+  type SceneHomeOptions,
 } from '../../../../../tests/support/startSceneStores';
+import type { AutomationStore } from './createAutomationStore';
 
 const BEDTIME = { time: '22:30', days: [1, 5] };
 const SUNDAY_MORNING = { time: '08:00', days: [7] };
-const RUN_NIGHT = { kind: 'scene', sceneId: 'night' };
-const LAMP_ON = { kind: 'targets', actions: buildActions({ [LAMP]: true }) };
+const RUN_NIGHT: AutomationAction = { kind: 'scene', sceneId: 'night' };
+const LAMP_ON: AutomationAction = { kind: 'targets', actions: buildActions({ [LAMP]: true }) };
 
-let app, automations, gateway;
+let app: RunningStores;
+let automations: AutomationStore;
+let gateway: FakeHomeGateway;
 
-async function startHome(options = {}) {
+async function startHome(options: SceneHomeOptions = {}) {
   const scenes = [buildScene('Night', { [LAMP]: false, [PENDANT]: false })];
   app = await startSceneStores({ scenes, ...options });
   ({ automations } = app.stores);
   gateway = app.fakes.homeGateway;
 }
 
-const saveAutomation = (automationId, action, schedule = BEDTIME) =>
-  automations.saveAutomation({ homeId: 'home', automationId, schedule, action });
-const createAutomation = async (action) => (await saveAutomation(null, action)).value;
-const getHome = () => JSON.parse(JSON.stringify(gateway.database.homes[0]));
+const saveAutomation = (
+  automationId: string | null,
+  action: AutomationAction,
+  schedule = BEDTIME,
+) => automations.saveAutomation({ homeId: 'home', automationId, schedule, action });
+
+async function createAutomation(action: AutomationAction): Promise<string> {
+  const result = await saveAutomation(null, action);
+  if (!result.isSaved) throw new Error(`The save failed with the reason ${result.reason}`);
+  return result.value;
+}
+
+const getHome = (): Home => JSON.parse(JSON.stringify(gateway.database.homes[0]));
 const getSceneNames = () => getHome().scenes.map(({ name }) => name);
 const getVisibleNames = () => listVisibleScenes(app).map(({ name }) => name);
 
@@ -51,27 +67,31 @@ describe('saving an automation', () => {
 
   it('updates a generated name when the time changes', async () => {
     await saveAutomation(await createAutomation(RUN_NIGHT), RUN_NIGHT, SUNDAY_MORNING);
-    expect(getHome().automations[0].name).toBe('Porchlight 0800');
+    expect(getHome().automations[0]?.name).toBe('Porchlight 0800');
   });
 
   it('leaves an automation that is off switched off', async () => {
     const id = await createAutomation(RUN_NIGHT);
     await automations.setAutomationEnabled(id, false);
     await saveAutomation(id, LAMP_ON);
-    expect(getHome().automations[0].enabled).toBe(false);
+    expect(getHome().automations[0]?.enabled).toBe(false);
   });
 
   it.each([
     { time: '22:30', days: [] },
     { time: '24:00', days: [1] },
   ])('refuses the schedule %j', async (schedule) => {
-    expect((await saveAutomation(null, RUN_NIGHT, schedule)).reason).toBe('invalidValue');
+    expect(await saveAutomation(null, RUN_NIGHT, schedule)).toEqual({
+      isSaved: false,
+      reason: 'invalidValue',
+    });
   });
 
   it('refuses an automation with nothing to do', async () => {
-    expect((await saveAutomation(null, { kind: 'targets', actions: [] })).reason).toBe(
-      'emptyScene',
-    );
+    expect(await saveAutomation(null, { kind: 'targets', actions: [] })).toEqual({
+      isSaved: false,
+      reason: 'emptyScene',
+    });
   });
 
   it('saves nothing when the user declines an unlock', async () => {
@@ -90,7 +110,7 @@ describe('saving an automation', () => {
 });
 
 describe('a backing scene', () => {
-  let automationId;
+  let automationId: string;
 
   beforeEach(async () => {
     await startHome();
@@ -123,7 +143,7 @@ describe('a backing scene', () => {
   });
 
   it('survives its automation when a second automation runs it', async () => {
-    await createAutomation({ kind: 'scene', sceneId: getHome().scenes[1].id });
+    await createAutomation({ kind: 'scene', sceneId: getHome().scenes[1]?.id ?? '' });
     await automations.deleteAutomation(automationId);
     expect(getSceneNames()).toEqual(['Night', 'Porchlight actions']);
   });
@@ -144,7 +164,11 @@ it('keeps the scene of a deleted automation', async () => {
 describe('a failed save leaves the home as it was', () => {
   beforeEach(() => startHome());
 
-  async function expectNoChange(automationId, action, callNumber) {
+  async function expectNoChange(
+    automationId: string | null,
+    action: AutomationAction,
+    callNumber: number,
+  ) {
     const expectedHome = getHome();
     gateway.failCall('anyEdit', { callNumber });
     expect((await saveAutomation(automationId, action, SUNDAY_MORNING)).isSaved).toBe(false);
@@ -166,7 +190,7 @@ describe('a failed save leaves the home as it was', () => {
 
 describe('an automation made elsewhere', () => {
   it.each([
-    ['a sunset trigger', { kind: 'sun' }, ['night']],
+    ['a sunset trigger', { kind: 'sun' } as const, ['night']],
     ['two scenes', BEDTIME, ['night', 'private']],
     ['a private scene', BEDTIME, ['private']],
   ])('is never rewritten when it has %s', async (_description, trigger, sceneIds) => {
@@ -177,17 +201,20 @@ describe('an automation made elsewhere', () => {
       ],
       automations: [buildAutomation('Other', trigger, sceneIds)],
     });
-    expect((await saveAutomation('other', LAMP_ON)).reason).toBe('notPermitted');
+    expect(await saveAutomation('other', LAMP_ON)).toEqual({
+      isSaved: false,
+      reason: 'notPermitted',
+    });
   });
 
   it('keeps its name when its time changes', async () => {
     await startHome({ automations: [buildAutomation('Bedtime', BEDTIME, ['night'])] });
     await saveAutomation('bedtime', RUN_NIGHT, SUNDAY_MORNING);
-    expect(getHome().automations[0].name).toBe('Bedtime');
+    expect(getHome().automations[0]?.name).toBe('Bedtime');
   });
 });
 
-it.each([
+it.each<[SceneHomeOptions, string[], string | null]>([
   [{ hubState: 'notAvailable' }, ['night'], 'noHub'],
   [{ hubState: 'disconnected' }, ['night'], 'hubDisconnected'],
   [{}, [], 'noActions'],
@@ -195,14 +222,14 @@ it.each([
 ])(
   'with the home %j and the scenes %j, is blocked by %s',
   async (home, sceneIds, expectedReason) => {
-    await startHome({ ...home, automations: [buildAutomation('Bedtime', BEDTIME, sceneIds)] });
-    const index = app.stores.home.getIndex();
-    expect(getBlockedReason(index, index.automationsById.get('bedtime'))).toBe(expectedReason);
+    const automation = buildAutomation('Bedtime', BEDTIME, sceneIds);
+    await startHome({ ...home, automations: [automation] });
+    expect(getBlockedReason(app.stores.home.getIndex(), automation)).toBe(expectedReason);
   },
 );
 
 describe('on the free tier', () => {
-  const startFreeHome = (enabled) =>
+  const startFreeHome = (enabled: boolean) =>
     startHome({
       freeAccessoryId: 'lamp',
       automations: [buildAutomation('Bedtime', BEDTIME, ['night'], { enabled })],
@@ -215,18 +242,21 @@ describe('on the free tier', () => {
 
   it('blocks saving one that touches another accessory', async () => {
     await startFreeHome(false);
-    expect((await saveAutomation(null, RUN_NIGHT)).reason).toBe('blocked');
+    expect(await saveAutomation(null, RUN_NIGHT)).toEqual({ isSaved: false, reason: 'blocked' });
   });
 
   it('blocks enabling one that touches another accessory', async () => {
     await startFreeHome(false);
-    expect((await automations.setAutomationEnabled('bedtime', true)).reason).toBe('blocked');
+    expect(await automations.setAutomationEnabled('bedtime', true)).toEqual({
+      isSaved: false,
+      reason: 'blocked',
+    });
   });
 
   it('allows switching off', async () => {
     await startFreeHome(true);
     await automations.setAutomationEnabled('bedtime', false);
-    expect(getHome().automations[0].enabled).toBe(false);
+    expect(getHome().automations[0]?.enabled).toBe(false);
   });
 
   it('allows deleting', async () => {
@@ -245,6 +275,6 @@ describe('on the free tier', () => {
     await startHome({ automations: [buildAutomation('Bedtime', BEDTIME, ['night'])] });
     app.fakes.billing.refundPurchase();
     await app.relaunch();
-    expect(getHome().automations[0].enabled).toBe(true);
+    expect(getHome().automations[0]?.enabled).toBe(true);
   });
 });

@@ -30,7 +30,7 @@ import { mergeDraftActions, type StepContext } from '@/store/scenes/sceneSteps';
 
 import { createAutomation, updateAutomation, type SavedIds } from './automationSteps';
 
-export interface AutomationDraft extends AutomationSettings {
+interface AutomationDraft extends AutomationSettings {
   homeId: string;
   /** Null for a new automation. */
   automationId: string | null;

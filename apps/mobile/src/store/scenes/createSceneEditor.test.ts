@@ -1,6 +1,10 @@
 import { LockState } from '@/domain/hap/enumValues';
+import type { Scene } from '@/domain/home/types';
+import type { AppStores } from '@/store/createAppStores';
 
 import { buildAutomation, buildScene, buildThermostat } from '../../../../../dev/builders';
+import type { FakeHomeGateway } from '../../../../../dev/fakes/homeGateway/FakeHomeGateway';
+import type { RunningStores } from '../../../../../tests/support/startAppStores';
 import {
   BLIND,
   buildActions,
@@ -10,14 +14,21 @@ import {
   LOCK,
   PENDANT,
   startSceneStores,
+  type SceneHomeOptions,
+  type Targets,
 } from '../../../../../tests/support/startSceneStores';
 
 const NIGHT_TARGETS = { [LAMP]: true, [LAMP_BRIGHTNESS]: 20, [BLIND]: 0 };
 const BEDTIME = { time: '22:30', days: [1] };
 
-let app, stores, gateway;
+let app: RunningStores;
+let stores: AppStores;
+let gateway: FakeHomeGateway;
 
-async function startWithNight({ sceneOverrides = {}, ...options } = {}) {
+async function startWithNight({
+  sceneOverrides,
+  ...options
+}: SceneHomeOptions & { sceneOverrides?: Partial<Scene> } = {}) {
   const scenes = [buildScene('Night', NIGHT_TARGETS, sceneOverrides)];
   app = await startSceneStores({ scenes, ...options });
   ({ stores } = app);
@@ -25,7 +36,7 @@ async function startWithNight({ sceneOverrides = {}, ...options } = {}) {
   gateway.recordedCalls.length = 0;
 }
 
-const saveScene = (sceneId, name, targets) =>
+const saveScene = (sceneId: string | null, name: string, targets: Targets) =>
   stores.scenes.saveScene({
     homeId: 'home',
     sceneId,
@@ -35,7 +46,7 @@ const saveScene = (sceneId, name, targets) =>
     actions: buildActions(targets),
   });
 const getSavedScenes = () =>
-  gateway.database.homes[0].scenes.map(({ name, actions }) => ({
+  gateway.database.getHome('home').scenes.map(({ name, actions }) => ({
     name,
     targets: Object.fromEntries(
       actions.map((action) => [action.characteristicId, action.targetValue]),
@@ -80,7 +91,7 @@ describe('saving a scene', () => {
     gateway.removeAccessory('blind');
     await jest.advanceTimersByTimeAsync(0);
     await saveScene('night', 'Night', NIGHT_TARGETS);
-    expect(getSavedScenes()[0].targets).toEqual({ [LAMP]: true, [LAMP_BRIGHTNESS]: 20 });
+    expect(getSavedScenes()[0]?.targets).toEqual({ [LAMP]: true, [LAMP_BRIGHTNESS]: 20 });
   });
 });
 
@@ -134,14 +145,14 @@ describe('editing a scene from another app', () => {
   });
 
   it('keeps an action that no control shows', async () => {
-    const displayUnits = 'wall.thermostat.temperatureDisplayUnits';
+    const childLock = 'wall.thermostat.lockPhysicalControls';
     const setpoint = 'wall.thermostat.targetTemperature';
     await startWithNight({
-      accessories: [buildThermostat('Wall', { temperatureDisplayUnits: 0 })],
-      scenes: [buildScene('Night', { [displayUnits]: 1 })],
+      accessories: [buildThermostat('Wall', { lockPhysicalControls: 0 })],
+      scenes: [buildScene('Night', { [childLock]: 1 })],
     });
     await saveScene('night', 'Night', { [setpoint]: 18 });
-    expect(getSavedScenes()[0].targets).toEqual({ [displayUnits]: 1, [setpoint]: 18 });
+    expect(getSavedScenes()[0]?.targets).toEqual({ [childLock]: 1, [setpoint]: 18 });
   });
 });
 
@@ -156,7 +167,7 @@ it('refuses a mode that the thermostat does not list', async () => {
 });
 
 describe('a scene that an automation runs', () => {
-  const startWithAutomation = (enabled, options = {}) =>
+  const startWithAutomation = (enabled: boolean, options: SceneHomeOptions = {}) =>
     startWithNight({
       automations: [buildAutomation('Bedtime', BEDTIME, ['night'], { enabled })],
       ...options,

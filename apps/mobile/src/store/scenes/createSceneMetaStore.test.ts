@@ -1,13 +1,16 @@
 import { moveFolder, moveScene } from '@/domain/scene/sceneOrder';
 
 import { buildScene } from '../../../../../dev/builders';
+import type { RunningStores } from '../../../../../tests/support/startAppStores';
 import {
   LAMP,
   listVisibleScenes,
   startSceneStores,
 } from '../../../../../tests/support/startSceneStores';
+import type { SceneStore } from './createSceneStore';
 
-let app, scenes;
+let app: RunningStores;
+let scenes: SceneStore;
 
 const getLayout = () => listVisibleScenes(app).map(({ folder, name }) => `${folder ?? ''}/${name}`);
 
@@ -55,7 +58,7 @@ it('keeps the scenes of a removed folder', async () => {
 });
 
 it('moves the last scene of a folder down into the next folder', async () => {
-  await scenes.arrangeScenes('home', moveScene(listVisibleScenes(app), 'c', 1));
+  await scenes.arrangeScenes('home', moveScene(listVisibleScenes(app), 'c', 1) ?? []);
   expect(getLayout()).toEqual(['Day/B', 'Night/C', 'Night/D', '/A', '/E']);
 });
 
@@ -64,7 +67,7 @@ it('cannot move the first scene up', () => {
 });
 
 it('swaps a folder with its neighbor', async () => {
-  await scenes.arrangeScenes('home', moveFolder(listVisibleScenes(app), 'Night', -1));
+  await scenes.arrangeScenes('home', moveFolder(listVisibleScenes(app), 'Night', -1) ?? []);
   expect(getLayout()).toEqual(['Night/D', 'Day/B', 'Day/C', '/A', '/E']);
 });
 

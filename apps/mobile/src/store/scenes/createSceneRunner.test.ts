@@ -1,6 +1,11 @@
 import { LockState } from '@/domain/hap/enumValues';
+import type { Scene } from '@/domain/home/types';
+import type { SceneReport } from '@/domain/scene/sceneReport';
+import type { AppStores } from '@/store/createAppStores';
 
 import { buildBlind, buildLight, buildScene } from '../../../../../dev/builders';
+import type { FakeHomeGateway } from '../../../../../dev/fakes/homeGateway/FakeHomeGateway';
+import type { AccessoryFault } from '../../../../../dev/fakes/homeGateway/FaultInjector';
 import {
   BLIND,
   LAMP,
@@ -9,13 +14,19 @@ import {
   LOCK,
   PENDANT,
   startSceneStores,
+  type SceneHomeOptions,
+  type Targets,
 } from '../../../../../tests/support/startSceneStores';
 
-let stores, gateway;
+let stores: AppStores;
+let gateway: FakeHomeGateway;
 
-const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
+const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
 
-async function startWithScene(targets, { sceneOverrides = {}, ...options } = {}) {
+async function startWithScene(
+  targets: Targets,
+  { sceneOverrides, ...options }: SceneHomeOptions & { sceneOverrides?: Partial<Scene> } = {},
+) {
   const scenes = [
     buildScene('Night', targets, sceneOverrides),
     buildScene('Dark', { [LAMP]: false }),
@@ -26,21 +37,31 @@ async function startWithScene(targets, { sceneOverrides = {}, ...options } = {})
 }
 
 /** The value of `request` if it settles within `durationMs`, and otherwise undefined. */
-async function settleWithin(request, durationMs = 10_000) {
-  let result;
+async function settleWithin<Result>(
+  request: Promise<Result>,
+  durationMs = 10_000,
+): Promise<Result | undefined> {
+  let result: Result | undefined;
   void request.then((value) => (result = value));
   await advanceTime(durationMs);
   return result;
 }
 
-const runNight = (durationMs?) => settleWithin(stores.scenes.runScene('night'), durationMs);
-const getStatuses = ({ outcomes }) =>
+const runNight = (durationMs?: number) => settleWithin(stores.scenes.runScene('night'), durationMs);
+
+async function getRunReport(durationMs?: number): Promise<SceneReport> {
+  const result = await runNight(durationMs);
+  if (result?.status !== 'completed') throw new Error(`The run's status is ${result?.status}`);
+  return result.report;
+}
+
+const getStatuses = ({ outcomes }: SceneReport) =>
   Object.fromEntries(outcomes.map(({ accessoryId, status }) => [accessoryId, status]));
 
 describe('a scene run', () => {
   it('reports lights as soon as they have been read back', async () => {
     await startWithScene({ [LAMP]: true, [PENDANT]: true });
-    const { report } = await runNight(0);
+    const report = await getRunReport(0);
     expect(getStatuses(report)).toEqual({ lamp: 'reached', pendant: 'reached' });
   });
 
@@ -55,31 +76,34 @@ describe('a scene run', () => {
     gateway.setFault('lamp', { kind: 'refuse' });
     gateway.setValue(LAMP_HUE, 0);
     gateway.setValue(LAMP_BRIGHTNESS, 49);
-    expect(getStatuses((await runNight()).report)).toEqual({ lamp: 'reached' });
+    expect(getStatuses(await getRunReport())).toEqual({ lamp: 'reached' });
   });
 
   it('waits for a bulb that is still fading', async () => {
     await startWithScene({ [LAMP_BRIGHTNESS]: 80 });
     gateway.setFault('lamp', { kind: 'refuse' });
     setTimeout(() => gateway.setValue(LAMP_BRIGHTNESS, 80), 900);
-    expect(getStatuses((await runNight()).report)).toEqual({ lamp: 'reached' });
+    expect(getStatuses(await getRunReport())).toEqual({ lamp: 'reached' });
   });
 
   it.each([
     ['refuse', 'notReached'],
     ['unreachable', 'noResponse'],
     ['hang', 'noResponse'],
-  ])('reports only the accessory with the fault "%s" as %s', async (kind, expectedStatus) => {
-    await startWithScene({ [LAMP]: true, [PENDANT]: true });
-    gateway.setFault('lamp', { kind });
-    const { report } = await runNight();
-    expect(getStatuses(report)).toEqual({ lamp: expectedStatus, pendant: 'reached' });
-  });
+  ] as const)(
+    'reports only the accessory with the fault "%s" as %s',
+    async (kind, expectedStatus) => {
+      await startWithScene({ [LAMP]: true, [PENDANT]: true });
+      gateway.setFault('lamp', { kind });
+      const report = await getRunReport();
+      expect(getStatuses(report)).toEqual({ lamp: expectedStatus, pendant: 'reached' });
+    },
+  );
 
   it('counts a slow accessory that answers within the timeout', async () => {
     await startWithScene({ [LAMP]: true });
     gateway.setFault('lamp', { kind: 'delay', delayMs: 6_000 });
-    expect(getStatuses((await runNight()).report)).toEqual({ lamp: 'reached' });
+    expect(getStatuses(await getRunReport())).toEqual({ lamp: 'reached' });
   });
 
   it('reports 50 accessories, one of them dead, within the one timeout', async () => {
@@ -88,7 +112,7 @@ describe('a scene run', () => {
     await startWithScene(targets, { accessories });
     gateway.faults.latencyMs = 400;
     gateway.setFault('light-7', { kind: 'hang' });
-    const { report } = await runNight(10_000);
+    const report = await getRunReport(10_000);
     expect(report.outcomes.filter(({ status }) => status !== 'reached')).toEqual([
       { accessoryId: 'light-7', status: 'noResponse' },
     ]);
@@ -97,7 +121,7 @@ describe('a scene run', () => {
   it('lists a lock that jams a moment after accepting its target', async () => {
     await startWithScene({ [LOCK]: LockState.secured });
     gateway.setFault('lock', { kind: 'jam' });
-    expect(getStatuses((await runNight()).report)).toEqual({ lock: 'jammed' });
+    expect(getStatuses(await getRunReport())).toEqual({ lock: 'jammed' });
   });
 
   it('waits for the bolt of a slow lock', async () => {
@@ -111,32 +135,32 @@ describe('a scene run', () => {
     await startWithScene({ [LOCK]: LockState.secured });
     gateway.setValue('lock.lockMechanism.lockCurrentState', LockState.unsecured);
     gateway.travelTimeScale = 60;
-    expect(getStatuses((await runNight()).report)).toEqual({ lock: 'notReached' });
+    expect(getStatuses(await getRunReport())).toEqual({ lock: 'notReached' });
   });
 
   it('counts a lock that recovers from an earlier jam', async () => {
     await startWithScene({ [LOCK]: LockState.secured });
     gateway.setValue('lock.lockMechanism.lockCurrentState', LockState.jammed);
-    expect(getStatuses((await runNight()).report)).toEqual({ lock: 'reached' });
+    expect(getStatuses(await getRunReport())).toEqual({ lock: 'reached' });
   });
 
   it('counts a blind that is still travelling', async () => {
     await startWithScene({ [BLIND]: 100 });
     gateway.travelTimeScale = 10;
-    expect(getStatuses((await runNight()).report)).toEqual({ blind: 'reached' });
+    expect(getStatuses(await getRunReport())).toEqual({ blind: 'reached' });
   });
 
   it('lists a blind that meets an obstruction', async () => {
     const accessories = [buildBlind('Blind', { obstructionDetected: false })];
     await startWithScene({ [BLIND]: 100 }, { accessories });
     gateway.setFault('blind', { kind: 'jam' });
-    expect(getStatuses((await runNight()).report)).toEqual({ blind: 'obstructed' });
+    expect(getStatuses(await getRunReport())).toEqual({ blind: 'obstructed' });
   });
 
   it('flags a platform error when some actions cannot be read back', async () => {
     await startWithScene({}, { sceneOverrides: { unsupportedActionCount: 1 } });
     gateway.failCall('runScene', { reason: 'sceneFailed' });
-    expect((await runNight()).report.hasUnverifiedFailure).toBe(true);
+    expect((await getRunReport()).hasUnverifiedFailure).toBe(true);
   });
 
   it('ignores a second tap while it runs', async () => {
@@ -155,7 +179,7 @@ describe('a scene run', () => {
     await startWithScene({ [LAMP]: true, [LOCK]: LockState.secured });
     gateway.setFault('lock', { kind: 'jam' });
     setTimeout(() => stores.scenes.runScene('dark'), 100);
-    expect(getStatuses((await runNight()).report)).toEqual({ lock: 'jammed' });
+    expect(getStatuses(await getRunReport())).toEqual({ lock: 'jammed' });
   });
 
   it('sends nothing when the user declines to unlock', async () => {
@@ -168,13 +192,19 @@ describe('a scene run', () => {
 });
 
 describe('a retry', () => {
-  async function runAndRetry(accessoryId, fault, faultDuringRetry) {
+  async function runAndRetry(
+    accessoryId: string,
+    fault: AccessoryFault,
+    faultDuringRetry: AccessoryFault | null,
+  ) {
     await startWithScene({ [LAMP]: true, [PENDANT]: true, [LOCK]: LockState.secured });
     gateway.setFault(accessoryId, fault);
-    const { report } = await runNight();
+    const report = await getRunReport();
     gateway.setFault(accessoryId, faultDuringRetry);
     gateway.recordedWrites.length = 0;
-    return settleWithin(stores.scenes.retryFailures(report));
+    const request = stores.scenes.retryFailures(report);
+    await advanceTime(10_000);
+    return request;
   }
 
   it('writes only to the accessories that failed', async () => {
@@ -196,7 +226,7 @@ describe('a retry', () => {
 describe('on the free tier', () => {
   it('runs a scene that touches only the free accessory', async () => {
     await startWithScene({ [LAMP]: true }, { freeAccessoryId: 'lamp' });
-    expect((await runNight()).status).toBe('completed');
+    expect((await runNight())?.status).toBe('completed');
   });
 
   it('blocks a scene that touches another accessory', async () => {
@@ -216,7 +246,7 @@ describe('on the free tier', () => {
   it('makes the only accessory of a scene the free one', async () => {
     await startWithScene({ [LAMP]: true }, { freeAccessoryId: null });
     await runNight();
-    expect(stores.entitlement.record.getValue().freeAccessory.id).toBe('lamp');
+    expect(stores.entitlement.record.getValue().freeAccessory?.id).toBe('lamp');
   });
 
   it('gives the choice back when the accessory refuses the scene', async () => {

@@ -28,7 +28,7 @@ const ANSWER_TIMEOUT_MS = 2_000;
 /** The writes of a retry have been acknowledged, so this covers only the travel of a bolt. */
 const RETRY_READ_BACK_TIMEOUT_MS = 5_000;
 
-export type SceneRunResult =
+type SceneRunResult =
   | { status: 'completed'; report: SceneReport }
   /** `superseded`: a later scene set some of the same accessories, and none of the rest failed. */
   | { status: 'blocked' | 'declined' | 'notFound' | 'alreadyRunning' | 'superseded' };
