@@ -33,6 +33,7 @@ export function createCoreStores(dependencies: StoreDependencies): CoreStores {
   const records = createRecordRegistry(dependencies, notices);
   const home = createHomeStructureStore(dependencies, records);
   const values = createValueStore(dependencies, home);
+  const reader = createValueReader(dependencies, home, values);
   const entitlement = createEntitlementStore(dependencies, records, notices, home);
   return {
     notices,
@@ -40,9 +41,9 @@ export function createCoreStores(dependencies: StoreDependencies): CoreStores {
     home,
     homeEdits: createHomeEditStore(dependencies, records, home),
     values,
-    reader: createValueReader(dependencies, home, values),
+    reader,
     entitlement,
-    control: createControlStore(dependencies, home, values, entitlement),
+    control: createControlStore(dependencies, home, values, reader, entitlement),
     favorites: createFavoriteStore(dependencies, records, home),
     preferences: createPreferenceStore(records, home),
   };

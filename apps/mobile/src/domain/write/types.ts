@@ -2,7 +2,7 @@ import type { HomeErrorReason } from '@/domain/home/HomeError';
 
 export type WriteOutcome =
   | { status: 'succeeded' }
-  /** Not sent: the characteristic is gone, or the app left the foreground first. */
+  /** Not sent, because the app left the foreground first. */
   | { status: 'skipped' }
   | { status: 'refused'; reason: HomeErrorReason }
   /** No response: the timeout elapsed, or the platform could not reach the accessory. */

@@ -59,6 +59,27 @@ describe('a write', () => {
     expect(stores.values.live.getValue(POWER)).toBe(true);
   });
 
+  it('shows the real value when its late acknowledgment follows a newer write', async () => {
+    const acknowledgment = new Promise((resolve) => setTimeout(resolve, 12_000));
+    jest.spyOn(gateway, 'writeCharacteristic').mockReturnValueOnce(acknowledgment);
+    void writeValue(BRIGHTNESS, 50);
+    await advanceTime(10_500);
+    void writeValue(BRIGHTNESS, 80);
+    await advanceTime(5_000);
+    expect(stores.values.live.getValue(BRIGHTNESS)).toBe(80);
+  });
+
+  it('is read back when the accessory recovers without acknowledging it', async () => {
+    const sendWrite = gateway.writeCharacteristic.bind(gateway);
+    gateway.writeCharacteristic = (id, value) =>
+      sendWrite(id, value).then(() => new Promise(() => undefined));
+    void writeValue(POWER, true);
+    await advanceTime(10_000);
+    gateway.setValue(BRIGHTNESS, 60);
+    await advanceTime(400);
+    expect(stores.values.live.getValue(POWER)).toBe(true);
+  });
+
   it('is attempted on an accessory that is marked unreachable', async () => {
     gateway.setReachable('lamp', false);
     void writeValue(POWER, true);
@@ -124,6 +145,18 @@ describe('the queue of a service', () => {
     await advanceTime(30_000);
     expect(getWrittenValues()).toEqual([20]);
   });
+});
+
+it('publishes an acknowledgment that arrives in the background', async () => {
+  [20, 30].forEach((value) => void writeValue(BRIGHTNESS, value));
+  await advanceTime(0);
+  lifecycle.moveToBackground();
+  const publishedValues = [];
+  stores.values.state.subscribe(() =>
+    publishedValues.push(stores.values.live.getValue(BRIGHTNESS)),
+  );
+  await advanceTime(400);
+  expect(publishedValues).toEqual([20]);
 });
 
 describe('confirmation', () => {

@@ -9,8 +9,10 @@ import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { combineSubscriptions } from '@/store/async/subscriptions';
 import type { EntitlementStore } from '@/store/entitlement/createEntitlementStore';
 import type { HomeStructureStore } from '@/store/home/createHomeStructureStore';
+import type { ValueReader } from '@/store/values/createValueReader';
 import type { ValueStore } from '@/store/values/createValueStore';
 
+import { createTimedOutWriteTracker } from './createTimedOutWriteTracker';
 import { createWriteAuthorizer, type WriteAuthorizer } from './createWriteAuthorizer';
 import { createWriteQueue, type QueuedWrite } from './createWriteQueue';
 
@@ -60,10 +62,12 @@ export function createControlStore(
   { homeGateway, appLifecycle }: StoreDependencies,
   home: HomeStructureStore,
   values: ValueStore,
+  reader: ValueReader,
   entitlement: EntitlementStore,
 ): ControlStore {
   const authorizer = createWriteAuthorizer(home, entitlement);
-  const queue = createWriteQueue(homeGateway, values);
+  const timedOutWrites = createTimedOutWriteTracker(values, reader);
+  const queue = createWriteQueue(homeGateway, values, timedOutWrites);
 
   async function sendWrite(write: QueuedWrite): Promise<AccessoryOutcome> {
     return { ...(await queue.enqueueWrite(write)), accessoryId: write.accessoryId };
@@ -91,6 +95,7 @@ export function createControlStore(
         appLifecycle.subscribe((event) => {
           if (event === 'backgrounded') cancelUnsentWrites();
         }),
+        timedOutWrites.start(),
         cancelUnsentWrites,
       ),
   };

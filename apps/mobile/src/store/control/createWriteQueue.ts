@@ -6,6 +6,8 @@ import { createTimerMap } from '@/store/async/createTimerMap';
 import { withTimeout } from '@/store/async/withTimeout';
 import type { ValueStore } from '@/store/values/createValueStore';
 
+import type { TimedOutWriteTracker } from './createTimedOutWriteTracker';
+
 /** Just over a quarter of a second, so that no second of a drag holds more than four writes. */
 const SLIDER_INTERVAL_MS = 255;
 
@@ -30,10 +32,14 @@ export interface WriteQueue {
 }
 
 /** Sends one write at a time for each service, in order. Services proceed in parallel. */
-export function createWriteQueue(homeGateway: HomeGateway, values: ValueStore): WriteQueue {
+export function createWriteQueue(
+  homeGateway: HomeGateway,
+  values: ValueStore,
+  timedOutWrites: TimedOutWriteTracker,
+): WriteQueue {
   /** By service id, then by characteristic id, in order of arrival. */
   const queues = new Map<string, Map<string, QueueEntry>>();
-  const inFlightEntries = new Map<string, QueueEntry>();
+  const busyServiceIds = new Set<string>();
   const throttleTimers = createTimerMap();
 
   function discardServiceQueue(serviceId: string, outcome: WriteOutcome): void {
@@ -58,20 +64,9 @@ export function createWriteQueue(homeGateway: HomeGateway, values: ValueStore): 
     entry.resolvers.forEach((resolve) => resolve(outcome));
   }
 
-  /** A write cannot be canceled, so one that has timed out can still take effect. */
-  function watchLateAcknowledgment(
-    { characteristicId, value }: QueueEntry,
-    request: Promise<void>,
-  ): void {
-    request.then(
-      () => values.applyReport({ characteristicId, value, source: 'notification' }),
-      () => undefined,
-    );
-  }
-
   async function sendEntry(entry: QueueEntry): Promise<void> {
     const { serviceId, characteristicId, value } = entry;
-    inFlightEntries.set(serviceId, entry);
+    busyServiceIds.add(serviceId);
     if (entry.isIntermediate) {
       throttleTimers.start(characteristicId, SLIDER_INTERVAL_MS, () => sendNextEntry(serviceId));
     }
@@ -80,8 +75,8 @@ export function createWriteQueue(homeGateway: HomeGateway, values: ValueStore): 
       (): WriteOutcome => ({ status: 'succeeded' }),
       createErrorOutcome,
     );
-    if (outcome.status === 'timedOut') watchLateAcknowledgment(entry, request);
-    inFlightEntries.delete(serviceId);
+    if (outcome.status === 'timedOut') timedOutWrites.trackWrite(entry, request);
+    busyServiceIds.delete(serviceId);
     recordOutcome(entry, outcome);
     sendNextEntry(serviceId);
   }
@@ -89,7 +84,7 @@ export function createWriteQueue(homeGateway: HomeGateway, values: ValueStore): 
   function sendNextEntry(serviceId: string): void {
     const queue = queues.get(serviceId);
     const entry = queue?.values().next().value;
-    if (!entry || inFlightEntries.has(serviceId)) return;
+    if (!entry || busyServiceIds.has(serviceId)) return;
     if (entry.isIntermediate && throttleTimers.has(entry.characteristicId)) return;
     queue.delete(entry.characteristicId);
     if (queue.size === 0) queues.delete(serviceId);

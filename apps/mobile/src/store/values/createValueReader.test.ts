@@ -1,3 +1,5 @@
+import { HomeError } from '@/domain/home/HomeError';
+
 import { buildLight } from '../../../../../dev/builders';
 import { startAppStores } from '../../../../../tests/support/startAppStores';
 
@@ -54,4 +56,64 @@ it('subscribes to an accessory that missed its refresh once it answers a write',
   await jest.advanceTimersByTimeAsync(0);
   homeGateway.setValue('lamp.lightbulb.brightness', 60);
   expect(stores.values.live.getValue('lamp.lightbulb.brightness')).toBe(60);
+});
+
+describe('with one characteristic that cannot be reached', () => {
+  async function startWithFailingBrightness() {
+    const app = await startAppStores([buildLight('Lamp', { brightness: 10 })]);
+    const { homeGateway } = app.fakes;
+    const readCharacteristic = homeGateway.readCharacteristic.bind(homeGateway);
+    homeGateway.faults.latencyMs = 100;
+    homeGateway.readCharacteristic = (id) =>
+      id.endsWith('brightness')
+        ? Promise.reject(new HomeError('unreachable', `Injected read failure for "${id}".`))
+        : readCharacteristic(id);
+    return app;
+  }
+
+  it('does not mark the accessory as not responding', async () => {
+    const { stores } = await startWithFailingBrightness();
+    stores.reader.queueRefresh(['lamp']);
+    await jest.advanceTimersByTimeAsync(50);
+    expect(stores.values.live.isResponding('lamp')).toBe(true);
+  });
+
+  it('stops reading after two overlapping refreshes', async () => {
+    const { stores, fakes } = await startWithFailingBrightness();
+    for (let count = 0; count < 2; count += 1) {
+      stores.reader.queueRefresh(['lamp']);
+      await jest.advanceTimersByTimeAsync(50);
+    }
+    await jest.advanceTimersByTimeAsync(1_000);
+    const readCount = getReadIds(fakes).length;
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(getReadIds(fakes)).toHaveLength(readCount);
+  });
+});
+
+describe('when an accessory answers a write while an earlier refresh hangs', () => {
+  let stores, gateway;
+
+  beforeEach(async () => {
+    const app = await startAppStores([buildLight('Lamp', { brightness: 10 })]);
+    ({ stores } = app);
+    gateway = app.fakes.homeGateway;
+    gateway.disableNotifications();
+    gateway.setFault('lamp', { kind: 'hang' });
+    stores.reader.queueRefresh(['lamp']);
+    await jest.advanceTimersByTimeAsync(5_000);
+    gateway.setFault('lamp', null);
+    const write = { characteristicId: 'lamp.lightbulb.on', value: true };
+    await stores.control.writeCharacteristics([write]);
+    await jest.advanceTimersByTimeAsync(5_000);
+  });
+
+  it('stays responding after the refresh times out', () => {
+    expect(stores.values.live.isResponding('lamp')).toBe(true);
+  });
+
+  it('subscribes to it again', () => {
+    gateway.setValue('lamp.lightbulb.brightness', 60);
+    expect(stores.values.live.getValue('lamp.lightbulb.brightness')).toBe(60);
+  });
 });

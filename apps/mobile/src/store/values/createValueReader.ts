@@ -1,8 +1,11 @@
 import { getObservedCharacteristics } from '@/domain/accessory/getObservedCharacteristics';
-import { getHomeErrorReason, isNoResponseReason } from '@/domain/home/HomeError';
-import type { HomeErrorReason } from '@/domain/home/HomeError';
+import {
+  getHomeErrorReason,
+  isNoResponseReason,
+  type HomeErrorReason,
+} from '@/domain/home/HomeError';
 import { locateCharacteristic, type HomeIndex } from '@/domain/home/HomeIndex';
-import type { CharacteristicValue } from '@/domain/home/types';
+import type { Characteristic, CharacteristicValue } from '@/domain/home/types';
 import { isNotifying } from '@/domain/value/permissions';
 import type { StoreDependencies } from '@/platform/AppDependencies';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
@@ -30,6 +33,10 @@ export interface ValueReader {
   start: () => Unsubscribe;
 }
 
+function isUnanswered(result: ReadResult): boolean {
+  return !result.isRead && isNoResponseReason(result.reason);
+}
+
 export function createValueReader(
   { homeGateway, appLifecycle }: StoreDependencies,
   home: HomeStructureStore,
@@ -41,40 +48,58 @@ export function createValueReader(
   const outdatedAccessoryIds = new Set<string>();
   let runningCount = 0;
 
+  async function requestValue(characteristicId: string, timeoutMs?: number): Promise<ReadResult> {
+    const sequenceNumber = values.getSequenceNumber(characteristicId);
+    try {
+      const value = await withTimeout(homeGateway.readCharacteristic(characteristicId), timeoutMs);
+      const isOvertaken = values.getSequenceNumber(characteristicId) > sequenceNumber;
+      if (!isOvertaken) values.applyReport({ characteristicId, value, source: 'read' });
+      return { isRead: true, value: values.live.getConfirmedValue(characteristicId) };
+    } catch (error) {
+      return { isRead: false, reason: getHomeErrorReason(error) };
+    }
+  }
+
   async function readCharacteristic(
     characteristicId: string,
     timeoutMs?: number,
   ): Promise<ReadResult> {
-    const sequenceNumber = values.getSequenceNumber(characteristicId);
-    const isOvertaken = (): boolean => values.getSequenceNumber(characteristicId) > sequenceNumber;
-    try {
-      const value = await withTimeout(homeGateway.readCharacteristic(characteristicId), timeoutMs);
-      if (!isOvertaken()) values.applyReport({ characteristicId, value, source: 'read' });
-      return { isRead: true, value: values.live.getConfirmedValue(characteristicId) };
-    } catch (error) {
-      const reason = getHomeErrorReason(error);
-      const location = locateCharacteristic(home.getIndex(), characteristicId);
-      if (location && isNoResponseReason(reason) && !isOvertaken()) {
-        values.setResponding(location.accessoryId, false);
-      }
-      return { isRead: false, reason };
+    const accessoryId = locateCharacteristic(home.getIndex(), characteristicId)?.accessoryId;
+    if (accessoryId === undefined) return { isRead: false, reason: 'notFound' };
+    const responseCount = values.getResponseCount(accessoryId);
+    const result = await requestValue(characteristicId, timeoutMs);
+    if (isUnanswered(result) && values.getResponseCount(accessoryId) === responseCount) {
+      values.setResponding(accessoryId, false);
     }
+    return result;
   }
 
-  async function refreshAccessory(accessoryId: string): Promise<void> {
-    const characteristics = getObservedCharacteristics(home.getIndex(), accessoryId);
-    outdatedAccessoryIds.delete(accessoryId);
-    const subscriptions = Promise.allSettled(
+  /** Resolves with whether every subscription succeeded. */
+  async function enableNotifications(characteristics: Characteristic[]): Promise<boolean> {
+    const results = await Promise.allSettled(
       characteristics
         .filter(isNotifying)
         .map(({ id }) => withTimeout(homeGateway.enableNotifications(id))),
     );
-    const results = await Promise.all(characteristics.map(({ id }) => readCharacteristic(id)));
-    if (results.some(({ isRead }) => isRead)) values.setResponding(accessoryId, true);
-    const isSubscribed = (await subscriptions).every(({ status }) => status === 'fulfilled');
+    return results.every(({ status }) => status === 'fulfilled');
+  }
+
+  async function refreshAccessory(accessoryId: string): Promise<void> {
+    const characteristics = getObservedCharacteristics(home.getIndex(), accessoryId);
+    const responseCount = values.getResponseCount(accessoryId);
+    outdatedAccessoryIds.delete(accessoryId);
+    const [isSubscribed, results] = await Promise.all([
+      enableNotifications(characteristics),
+      Promise.all(characteristics.map(({ id }) => requestValue(id))),
+    ]);
     if (!isSubscribed || results.some(({ isRead }) => !isRead)) {
       outdatedAccessoryIds.add(accessoryId);
     }
+    // One unanswered characteristic does not make the accessory unresponsive.
+    if (results.some(({ isRead }) => isRead) || !results.some(isUnanswered)) return;
+    const hasAnsweredSince = values.getResponseCount(accessoryId) !== responseCount;
+    if (hasAnsweredSince) queueRefresh([accessoryId]);
+    else values.setResponding(accessoryId, false);
   }
 
   function getNextAccessoryId(): string | undefined {

@@ -11,6 +11,7 @@ import { createTimerMap } from '@/store/async/createTimerMap';
 import { combineSubscriptions, createEmitter } from '@/store/async/subscriptions';
 import type { HomeStructureStore } from '@/store/home/createHomeStructureStore';
 
+import { createResponseTracker } from './createResponseTracker';
 import { createTravelTracker } from './createTravelTracker';
 
 /** How long an acknowledged value hides other reports, such as the steps of a fading bulb. */
@@ -38,6 +39,8 @@ export interface ValueStore {
   subscribeToRecoveries: (listener: (accessoryId: string) => void) => Unsubscribe;
   /** Increases with each confirmed value of the characteristic, to detect an overtaken read. */
   getSequenceNumber: (characteristicId: string) => number;
+  /** Increases with each answer from the accessory. */
+  getResponseCount: (accessoryId: string) => number;
   applyReport: (report: ValueReport) => void;
   setResponding: (accessoryId: string, isResponding: boolean) => void;
   setPendingValues: (writes: { characteristicId: string; value: TargetValue }[]) => void;
@@ -55,7 +58,7 @@ export function createValueStore(
   const confirmedValues = new Map<string, CharacteristicValue>();
   const pendingValues = new Map<string, TargetValue>();
   const sequenceNumbers = new Map<string, number>();
-  const unresponsiveAccessoryIds = new Set<string>();
+  const responses = createResponseTracker();
   const settlingTimers = createTimerMap();
   const reports = createEmitter<ValueReport>();
   const recoveries = createEmitter<string>();
@@ -97,7 +100,7 @@ export function createValueStore(
     const location = locateCharacteristic(home.getIndex(), characteristicId);
     if (!location) return;
     const hasChanged = !Object.is(value, getConfirmedValue(characteristicId));
-    const hasRecovered = unresponsiveAccessoryIds.delete(location.accessoryId);
+    const hasRecovered = responses.recordResponse(location.accessoryId, true);
     const pendingValue = pendingValues.get(characteristicId);
     const hasSettled =
       pendingValue !== undefined &&
@@ -113,9 +116,7 @@ export function createValueStore(
   }
 
   function setResponding(accessoryId: string, isResponding: boolean): void {
-    if (isResponding === !unresponsiveAccessoryIds.has(accessoryId)) return;
-    if (isResponding) unresponsiveAccessoryIds.delete(accessoryId);
-    else unresponsiveAccessoryIds.add(accessoryId);
+    if (!responses.recordResponse(accessoryId, isResponding)) return;
     publishChange();
     if (isResponding) recoveries.emit(accessoryId);
   }
@@ -128,15 +129,10 @@ export function createValueStore(
       sequenceNumbers.delete(id);
     }
     for (const { id, value } of index.characteristicsById.values()) {
-      if (getConfirmedValue(id) === null && !sequenceNumbers.has(id))
-        confirmedValues.set(id, value);
+      const isUnknown = getConfirmedValue(id) === null && !sequenceNumbers.has(id);
+      if (isUnknown) confirmedValues.set(id, value);
     }
-    for (const { id, reachable } of index.accessoriesById.values()) {
-      // The flag is the only evidence about an accessory that has no value to read.
-      if (previousIndex.accessoriesById.has(id) && index.controlsByAccessoryId.has(id)) continue;
-      if (reachable) unresponsiveAccessoryIds.delete(id);
-      else unresponsiveAccessoryIds.add(id);
-    }
+    responses.applySnapshot(index, previousIndex);
     publishChange();
   }
 
@@ -147,11 +143,12 @@ export function createValueStore(
       getConfirmedValue,
       isMoving: travel.isMoving,
       isPending: (characteristicId) => pendingValues.has(characteristicId),
-      isResponding: (accessoryId) => !unresponsiveAccessoryIds.has(accessoryId),
+      isResponding: responses.isResponding,
     },
     subscribeToReports: reports.subscribe,
     subscribeToRecoveries: recoveries.subscribe,
     getSequenceNumber,
+    getResponseCount: responses.getResponseCount,
     applyReport,
     setResponding,
     setPendingValues(writes) {
@@ -164,7 +161,9 @@ export function createValueStore(
       publishChange();
     },
     acknowledgeWrite(characteristicId, value, isLatest) {
+      const hasChanged = value !== getConfirmedValue(characteristicId);
       confirmValue(characteristicId, value);
+      if (hasChanged) publishChange();
       if (!isLatest) return;
       settlingTimers.start(characteristicId, SETTLING_PERIOD_MS, () => {
         releasePendingValue(characteristicId);
