@@ -68,3 +68,29 @@ it('stays Pro when the store has an empty cache at launch', async () => {
   app = await app.relaunch();
   expect(getEntitlement().tier).toBe('pro');
 });
+
+it('keeps a stored choice that it could not read at launch', async () => {
+  await turnOnLights('a');
+  app.fakes.keyValueStorage.failReads();
+  app = await app.relaunch();
+  await turnOnLights('b');
+  app.fakes.keyValueStorage.clearFailures();
+  await app.stores.records.synchronizeRecords();
+  expect(getEntitlement().freeAccessory.id).toBe('a');
+});
+
+it('keeps a purchase that overtakes the report of an earlier refund', async () => {
+  const refund = { status: 'revoked', plan: 'lifetime' };
+  const answer = new Promise((resolve) => setTimeout(resolve, 1_000, refund));
+  jest.spyOn(app.fakes.billing, 'getEntitlement').mockReturnValueOnce(answer);
+  app.fakes.appLifecycle.moveToForeground();
+  await app.stores.entitlement.purchase('lifetime');
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(getEntitlement().tier).toBe('pro');
+});
+
+it('refuses to change the choice within 7 days', async () => {
+  await turnOnLights('a');
+  app.stores.entitlement.chooseFreeAccessory('b');
+  expect(getEntitlement().freeAccessory.id).toBe('a');
+});

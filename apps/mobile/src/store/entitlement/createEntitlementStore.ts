@@ -56,12 +56,23 @@ export function createEntitlementStore(
     defaultValue: FREE_ENTITLEMENT,
   });
   /** A free choice that is given back if none of its running actions takes effect. */
-  let provisionalChoice: { accessoryId: string; runningActionCount: number } | null = null;
+  let provisionalChoice: {
+    accessoryId: string;
+    chosenAt: string | null;
+    runningActionCount: number;
+  } | null = null;
+  let reportCount = 0;
 
-  function setFreeAccessory(accessoryId: string | null): void {
+  /** `canReplace` is evaluated again on the stored record, if that has not been read yet. */
+  function setFreeAccessory(
+    accessoryId: string | null,
+    canReplace: (entitlement: Entitlement) => boolean,
+  ): void {
     const freeAccessory = createReference(home.getIndex(), 'accessory', accessoryId ?? '');
     const freeChosenAt = freeAccessory && new Date().toISOString();
-    void record.update((entitlement) => ({ ...entitlement, freeAccessory, freeChosenAt }));
+    void record.update((entitlement) =>
+      canReplace(entitlement) ? { ...entitlement, freeAccessory, freeChosenAt } : entitlement,
+    );
   }
 
   function checkGate(accessoryIds: string[]): GateDecision {
@@ -73,8 +84,9 @@ export function createEntitlementStore(
     if (decision === 'blocked') return null;
     const [accessoryId] = accessoryIds;
     if (decision === 'claimsFreeAccessory' && accessoryId !== undefined) {
-      provisionalChoice = { accessoryId, runningActionCount: 0 };
-      setFreeAccessory(accessoryId);
+      setFreeAccessory(accessoryId, ({ freeAccessory }) => freeAccessory === null);
+      const chosenAt = record.getValue().freeChosenAt;
+      provisionalChoice = { accessoryId, chosenAt, runningActionCount: 0 };
     }
 
     const choice = provisionalChoice;
@@ -88,18 +100,21 @@ export function createEntitlementStore(
         notices.postNotice({ type: 'freeAccessoryChosen', accessoryId: choice.accessoryId });
       } else if (choice.runningActionCount === 0) {
         provisionalChoice = null;
-        setFreeAccessory(null);
+        setFreeAccessory(null, ({ freeChosenAt }) => freeChosenAt === choice.chosenAt);
       }
     };
   }
 
   function applyReport(report: StoreEntitlement): Promise<boolean> {
+    if (report.status !== 'unknown') reportCount += 1;
     return record.update((cached) => applyStoreEntitlement(cached, report, new Date()));
   }
 
   async function refreshEntitlement(): Promise<void> {
+    const reportCountAtStart = reportCount;
     const report = await billing.getEntitlement().catch(() => ({ status: 'unknown' }) as const);
-    await applyReport(report);
+    // An answer that a purchase has overtaken can describe the refund of an earlier purchase.
+    if (reportCount === reportCountAtStart || report.status === 'active') await applyReport(report);
   }
 
   return {
@@ -107,8 +122,9 @@ export function createEntitlementStore(
     checkGate,
     passGate,
     chooseFreeAccessory(accessoryId) {
-      const remainingDayCount = getDaysUntilFreeChange(record.getValue(), new Date());
-      if (remainingDayCount === 0) setFreeAccessory(accessoryId);
+      const now = new Date();
+      const remainingDayCount = getDaysUntilFreeChange(record.getValue(), now);
+      setFreeAccessory(accessoryId, (current) => getDaysUntilFreeChange(current, now) === 0);
       return { remainingDayCount };
     },
     async purchase(plan) {
