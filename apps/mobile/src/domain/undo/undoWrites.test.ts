@@ -6,10 +6,11 @@ import { captureChanges, getUndoWrites } from './undoWrites';
 
 const POWER = 'lamp.lightbulb.on';
 const BRIGHTNESS = 'lamp.lightbulb.brightness';
+const SATURATION = 'lamp.lightbulb.saturation';
 const LOCK = 'door.lockMechanism.lockTargetState';
 
 const index = indexAccessories(
-  buildLight('Lamp', { on: false, brightness: 20 }),
+  buildLight('Lamp', { on: false, brightness: 20, saturation: 0 }),
   buildLock('Door', { lockTargetState: LockState.unsecured }),
 );
 
@@ -31,6 +32,13 @@ it('restores a light and leaves a door locked', () => {
 it('restores the brightness before it turns the light off', () => {
   expect(undoTargets({ [POWER]: true, [BRIGHTNESS]: 80 })).toEqual([
     [BRIGHTNESS, 20],
+    [POWER, false],
+  ]);
+});
+
+it('restores a setting of 0 before it turns the light off', () => {
+  expect(undoTargets({ [POWER]: true, [SATURATION]: 80 })).toEqual([
+    [SATURATION, 0],
     [POWER, false],
   ]);
 });

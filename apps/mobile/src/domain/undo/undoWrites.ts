@@ -1,4 +1,5 @@
 import { groupBy } from '@/domain/collection/groupBy';
+import { CharacteristicType } from '@/domain/hap/characteristicTypes';
 import { locateCharacteristic, type HomeIndex } from '@/domain/home/HomeIndex';
 import type { Characteristic, CharacteristicWrite, TargetValue } from '@/domain/home/types';
 import { isValueMatch } from '@/domain/value/isValueMatch';
@@ -9,6 +10,12 @@ export interface ValueChange {
   characteristic: Characteristic;
   previousValue: TargetValue;
   appliedValue: TargetValue;
+}
+
+const POWER_TYPES: string[] = [CharacteristicType.on, CharacteristicType.active];
+
+function restoresPowerOff({ characteristic, previousValue }: ValueChange): boolean {
+  return POWER_TYPES.includes(characteristic.type) && !previousValue;
 }
 
 /** Pairs each of `writes` with the value that it is about to replace. */
@@ -44,12 +51,12 @@ export function getUndoWrites(
       )
       .flat()
       .filter((change) => !hasValue(change, change.previousValue))
+      // Setting a brightness or a color turns many accessories on, so "off" is written last.
+      .sort((first, second) => Number(restoresPowerOff(first)) - Number(restoresPowerOff(second)))
       .map((change) => ({
         characteristicId: change.characteristic.id,
         value: change.previousValue,
       }))
       .filter((write) => findSensitiveActions(index, [write]).length === 0)
-      // Setting a brightness or a speed turns many accessories on, so "off" is written last.
-      .sort((first, second) => Number(!first.value) - Number(!second.value))
   );
 }
