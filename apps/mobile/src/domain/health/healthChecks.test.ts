@@ -57,6 +57,17 @@ describe('accessories', () => {
     expect(findIssueTypes([buildBridge('Hub'), ...lights])).toEqual(['noResponse']);
   });
 
+  it('reports a bridge that has a control when only the bridge does not respond', () => {
+    const hub = buildLight('Hub', {}, { isBridge: true, reachable: false });
+    expect(findIssueTypes([hub, buildBridgedLight('A', true)])).toEqual(['noResponse']);
+  });
+
+  it('does not blame a bridge whose own control responds', () => {
+    const hub = buildLight('Hub', {}, { isBridge: true });
+    const lights = [buildBridgedLight('A', false), buildBridgedLight('B', false)];
+    expect(findIssueTypes([hub, ...lights])).toEqual(['noResponse', 'noResponse']);
+  });
+
   it('does not blame a responding bridge for its only accessory', () => {
     expect(findIssueTypes([buildBridge('Hub'), buildBridgedLight('A', false)])).toEqual([
       'noResponse',

@@ -95,10 +95,12 @@ function createBridgeChecks(
   bridge: Accessory,
   bridgedAccessories: Accessory[],
 ): HealthCheck[] {
-  // Only an accessory with a control is read, so only its silence is evidence. A lone silent
-  // accessory does not implicate its bridge unless the bridge is silent too.
-  const observed = bridgedAccessories.filter(({ id }) => index.controlsByAccessoryId.has(id));
-  const required = observed.length > 1 ? observed : [...observed, bridge];
+  // Only an accessory with a control is read, so only its lack of response is evidence.
+  const isObserved = ({ id }: Accessory): boolean => index.controlsByAccessoryId.has(id);
+  const observed = bridgedAccessories.filter(isObserved);
+  // One unresponsive accessory does not implicate a bridge that responds.
+  const required = observed.length > 1 && !isObserved(bridge) ? observed : [...observed, bridge];
+  const members = isObserved(bridge) ? [bridge, ...bridgedAccessories] : bridgedAccessories;
   const isBridgeDown = (values: HomeValueSource): boolean =>
     required.every(({ id }) => !values.isResponding(id));
   const id = `bridgeDown:${bridge.id}`;
@@ -107,7 +109,7 @@ function createBridgeChecks(
       issue: { id, type: 'bridgeDown', accessory: bridge, bridgedAccessories },
       isFailing: isBridgeDown,
     },
-    ...bridgedAccessories.map((accessory) => createNoResponseCheck(accessory, isBridgeDown)),
+    ...members.map((accessory) => createNoResponseCheck(accessory, isBridgeDown)),
   ];
 }
 
