@@ -1,5 +1,4 @@
 import type { CharacteristicWrite, TargetValue } from '@/domain/home/types';
-import { readBoolean, type ValueSource } from '@/domain/value/ValueSource';
 
 import { createRoleWrite } from './controlRules';
 import type { Control, Role } from './types';
@@ -22,10 +21,6 @@ export function convertMiredToKelvin(mired: number): number {
 
 export function getLights(controls: Control[]): Control[] {
   return controls.filter((control) => control.kind === 'light');
-}
-
-export function isLightOn(light: Control, values: ValueSource): boolean {
-  return readBoolean(values, light.characteristics.power) === true;
 }
 
 /** The same setting for every light among `controls`, clamped to each light's own range. */

@@ -2,6 +2,17 @@ export const MAX_NAME_LENGTH = 40;
 
 export type NameError = 'emptyName' | 'nameTooLong';
 
+/** Lower-case letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+};
+
 /** Trims, collapses white space and composes accents, as typed or pasted text needs. */
 export function normalizeName(input: string): string {
   return input.normalize('NFC').replace(/\s+/g, ' ').trim();
@@ -19,5 +30,6 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[\u2018\u2019]/g, "'")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[æđıłøœß]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }

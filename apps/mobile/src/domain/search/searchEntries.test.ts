@@ -12,6 +12,14 @@ it('ignores case and accents', () => {
   expect(searchNames(['Éclairage', 'Fan'], 'ECLAIR')).toEqual(['Éclairage']);
 });
 
+it.each([
+  ['Køkken', 'kokken'],
+  ['Łazienka', 'lazienka'],
+  ['Straße', 'STRASSE'],
+])('finds "%s" by its base letters', (name, query) => {
+  expect(searchNames([name], query)).toEqual([name]);
+});
+
 it('matches a straight apostrophe with a curly one', () => {
   expect(searchNames(['Mia’s lamp'], "mia's")).toEqual(['Mia’s lamp']);
 });

@@ -1,8 +1,8 @@
 import { CONTROL_DEFINITIONS } from '@/domain/control/controlDefinitions';
 import { getControlState } from '@/domain/control/controlRules';
-import { isLightOn } from '@/domain/control/lightWrites';
 import type { Control } from '@/domain/control/types';
 import { readSensor } from '@/domain/sensor/resolveSensors';
+import { isLightLit } from '@/domain/summary/lights';
 import type { HomeValueSource } from '@/domain/value/ValueSource';
 
 function isOpen(control: Control, values: HomeValueSource): boolean {
@@ -15,7 +15,7 @@ function isOpen(control: Control, values: HomeValueSource): boolean {
 }
 
 const FILTER_PREDICATES = {
-  lightsOn: (control, values) => control.kind === 'light' && isLightOn(control, values),
+  lightsOn: (control, values) => control.kind === 'light' && isLightLit(control, values),
   unlocked: (control, values) =>
     control.kind === 'lock' && getControlState(control, values).isActive,
   open: isOpen,

@@ -1,7 +1,6 @@
 import { getControlState } from '@/domain/control/controlRules';
 import type { Control } from '@/domain/control/types';
-
-import type { ReachableValues } from './ReachableValues';
+import type { HomeValueSource } from '@/domain/value/ValueSource';
 
 export interface DoorSummary {
   jammedLockCount: number;
@@ -14,7 +13,7 @@ export interface DoorSummary {
 export function summarizeDoors(
   locks: Control[],
   garageDoors: Control[],
-  values: ReachableValues,
+  values: HomeValueSource,
 ): DoorSummary {
   const getStates = (controls: Control[]) =>
     controls

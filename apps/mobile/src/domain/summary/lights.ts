@@ -1,11 +1,9 @@
-import { convertMiredToKelvin, isLightOn } from '@/domain/control/lightWrites';
+import { convertMiredToKelvin } from '@/domain/control/lightWrites';
 import type { Control } from '@/domain/control/types';
 import type { Characteristic } from '@/domain/home/types';
 import { isWritable } from '@/domain/value/permissions';
-import { getValueRange } from '@/domain/value/valueRange';
-import { readNumber } from '@/domain/value/ValueSource';
-
-import type { ReachableValues } from './ReachableValues';
+import { clampValue, getValueRange } from '@/domain/value/valueRange';
+import { readBoolean, readNumber, type HomeValueSource } from '@/domain/value/ValueSource';
 
 export type LightSetting = 'brightness' | 'colorTemperature';
 
@@ -13,10 +11,16 @@ export const KELVIN_STEP = 100;
 /** Some lights declare a range far beyond any white that they can show. */
 const KELVIN_LIMITS = { min: 1500, max: 10_000 };
 
-export function getLitLights(lights: Control[], values: ReachableValues): Control[] {
-  return lights.filter(
-    (light) => isLightOn(light, values) && values.isResponding(light.accessoryId),
+/** False for a light that does not respond, since its value can be stale. */
+export function isLightLit(light: Control, values: HomeValueSource): boolean {
+  return (
+    readBoolean(values, light.characteristics.power) === true &&
+    values.isResponding(light.accessoryId)
   );
+}
+
+export function getLitLights(lights: Control[], values: HomeValueSource): Control[] {
+  return lights.filter((light) => isLightLit(light, values));
 }
 
 /** The characteristics through which `lights` accept `setting`. */
@@ -31,7 +35,7 @@ export function getSettingCharacteristics(
 export function getMeanSetting(
   lights: Control[],
   setting: LightSetting,
-  values: ReachableValues,
+  values: HomeValueSource,
 ): number | null {
   const readLevels = (controls: Control[]): number[] =>
     controls.flatMap((light) => readNumber(values, light.characteristics[setting]) ?? []);
@@ -43,7 +47,7 @@ export function getMeanSetting(
 /** Converts to kelvin in whole steps, within the limits of a visible white. */
 export function convertMiredToKelvinStep(mired: number): number {
   const kelvin = Math.round(convertMiredToKelvin(Math.max(mired, 1)) / KELVIN_STEP) * KELVIN_STEP;
-  return Math.min(KELVIN_LIMITS.max, Math.max(KELVIN_LIMITS.min, kelvin));
+  return clampValue(kelvin, KELVIN_LIMITS.min, KELVIN_LIMITS.max);
 }
 
 /** The range that spans every light's own, or null when no light has an adjustable white. */

@@ -3,8 +3,7 @@ import type { Accessory } from '@/domain/home/types';
 import { foldText } from '@/domain/name/names';
 import { readSensor, type Sensor } from '@/domain/sensor/resolveSensors';
 import type { SensorKind } from '@/domain/sensor/sensorKinds';
-
-import type { ReachableValues } from './ReachableValues';
+import type { HomeValueSource } from '@/domain/value/ValueSource';
 
 /** The platform does not say where a sensor is, so this goes by the words in its names. */
 const NON_LIVING_SPACE_PATTERN =
@@ -29,7 +28,7 @@ export interface SensorReading {
 }
 
 /** The reading of the first of `sensors` that responds and has a known value. */
-export function findFirstReading(sensors: Sensor[], values: ReachableValues): SensorReading | null {
+export function findFirstReading(sensors: Sensor[], values: HomeValueSource): SensorReading | null {
   for (const sensor of sensors) {
     const value = values.isResponding(sensor.accessoryId) ? readSensor(values, sensor) : null;
     if (value !== null) return { characteristicId: sensor.characteristic.id, value };

@@ -1,6 +1,6 @@
 import type { Characteristic } from '@/domain/home/types';
 import { normalizeValue } from '@/domain/value/normalizeValue';
-import { getValueRange } from '@/domain/value/valueRange';
+import { findNearestValue, getValueRange } from '@/domain/value/valueRange';
 
 import { convertFromCelsius, convertToCelsius, type TemperatureUnit } from './temperatureUnits';
 
@@ -38,8 +38,7 @@ export function listSetpoints(characteristic: Characteristic, unit: TemperatureU
 }
 
 export function findNearestSetpoint(setpoints: number[], celsius: number): number | undefined {
-  const distances = setpoints.map((setpoint) => Math.abs(setpoint - celsius));
-  return setpoints[distances.indexOf(Math.min(...distances))];
+  return findNearestValue(setpoints, celsius);
 }
 
 /** The next setpoint that is displayed differently from `celsius`, if the range has one. */

@@ -25,6 +25,11 @@ describe('normalizeValue', () => {
     expect(normalizeValue(brightness, 250.4)).toBe(100);
   });
 
+  it('snaps a continuous value to the nearest one that the accessory lists', () => {
+    const position = buildCharacteristic('targetPosition', { validValues: [0, 50, 100] });
+    expect(normalizeValue(position, 37)).toBe(50);
+  });
+
   it('refuses a security mode that the accessory does not list', () => {
     const mode = buildCharacteristic('securitySystemTargetState', { validValues: [1, 3] });
     expect(normalizeValue(mode, 2)).toBeNull();

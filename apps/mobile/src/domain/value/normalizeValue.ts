@@ -1,7 +1,13 @@
 import { CharacteristicType } from '@/domain/hap/characteristicTypes';
 import type { Characteristic, TargetValue } from '@/domain/home/types';
 
-import { clampValue, getEnumValues, getValueRange, type ValueRange } from './valueRange';
+import {
+  clampValue,
+  findNearestValue,
+  getEnumValues,
+  getValueRange,
+  type ValueRange,
+} from './valueRange';
 
 /** Removes binary floating-point error, as in 22.700000000000003. */
 const DECIMAL_PLACES = 6;
@@ -28,6 +34,10 @@ export function normalizeValue(
 
   const enumValues = getEnumValues(characteristic);
   if (enumValues) return enumValues.includes(numericValue) ? numericValue : null;
+
+  // A continuous characteristic can list its values too, as a blind with only 0 and 100 does.
+  const listedValue = findNearestValue(characteristic.validValues ?? [], numericValue);
+  if (listedValue !== undefined) return listedValue;
 
   const range = getValueRange(characteristic);
   const snappedValue = snapToStep(numericValue, range);

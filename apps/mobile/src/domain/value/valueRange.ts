@@ -63,10 +63,16 @@ export function getValueRange({ type, min, max, step }: Characteristic): ValueRa
 
 /** The values that an enumerated characteristic accepts, or null for any other characteristic. */
 export function getEnumValues(characteristic: Characteristic): number[] | null {
+  if (characteristic.type in STANDARD_RANGES) return null;
   if (characteristic.validValues?.length) return characteristic.validValues;
   const { min, max } = getValueRange(characteristic);
   const standardValues = STANDARD_ENUM_VALUES[characteristic.type];
   return standardValues?.filter((value) => value >= min && value <= max) ?? null;
+}
+
+export function findNearestValue(candidates: number[], value: number): number | undefined {
+  const distances = candidates.map((candidate) => Math.abs(candidate - value));
+  return candidates[distances.indexOf(Math.min(...distances))];
 }
 
 export function clampValue(value: number, min: number, max: number): number {

@@ -48,7 +48,9 @@ export function getSetpointRoles(control: Control, values: ValueSource): Role[] 
 
 function getState(control: Control, values: ValueSource): ControlState {
   const mode = readClimateMode(control, values);
-  if (mode === null) return { status: 'unknown', isActive: false };
+  const { power } = control.characteristics;
+  const isPowerUnknown = power !== undefined && readBoolean(values, power) === null;
+  if (mode === null || isPowerUnknown) return { status: 'unknown', isActive: false };
   const [level, upperLevel] = getSetpointRoles(control, values).map((role) =>
     readNumber(values, control.characteristics[role]),
   );
