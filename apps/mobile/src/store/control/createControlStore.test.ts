@@ -80,6 +80,15 @@ describe('a write', () => {
     expect(stores.values.live.getValue(POWER)).toBe(true);
   });
 
+  it('leaves no "No response" on an accessory that answers other requests', async () => {
+    jest.spyOn(gateway, 'writeCharacteristic').mockReturnValueOnce(new Promise(() => undefined));
+    void writeValue(POWER, true);
+    await advanceTime(5_000);
+    gateway.setValue(BRIGHTNESS, 60);
+    await advanceTime(5_400);
+    expect(stores.values.live.isResponding('lamp')).toBe(true);
+  });
+
   it('is attempted on an accessory that is marked unreachable', async () => {
     gateway.setReachable('lamp', false);
     void writeValue(POWER, true);

@@ -14,8 +14,11 @@ interface TimedOutWrite {
  * not echo the app's own writes, so no event would correct the value on screen.
  */
 export interface TimedOutWriteTracker {
-  /** `request` is the gateway's promise for `write`, which can still resolve. */
-  trackWrite: (write: TimedOutWrite, request: Promise<void>) => void;
+  /**
+   * `request` is the gateway's promise for `write`, which can still resolve. `responseCount` is
+   * that of the accessory when the write was sent.
+   */
+  trackWrite: (write: TimedOutWrite, request: Promise<void>, responseCount: number) => void;
   start: () => Unsubscribe;
 }
 
@@ -37,9 +40,12 @@ export function createTimedOutWriteTracker(
   }
 
   return {
-    trackWrite({ accessoryId, characteristicId, value }, request) {
+    trackWrite({ accessoryId, characteristicId, value }, request, responseCount) {
       const sequenceNumber = values.getSequenceNumber(characteristicId);
       timeouts.set(characteristicId, { accessoryId, sequenceNumber });
+      // An accessory that has answered something else meanwhile can be working.
+      if (values.getResponseCount(accessoryId) !== responseCount)
+        reader.queueRefresh([accessoryId]);
 
       function applyLateAcknowledgment(): void {
         if (values.getSequenceNumber(characteristicId) === sequenceNumber) {

@@ -65,17 +65,18 @@ export function createWriteQueue(
   }
 
   async function sendEntry(entry: QueueEntry): Promise<void> {
-    const { serviceId, characteristicId, value } = entry;
+    const { accessoryId, serviceId, characteristicId, value } = entry;
     busyServiceIds.add(serviceId);
     if (entry.isIntermediate) {
       throttleTimers.start(characteristicId, SLIDER_INTERVAL_MS, () => sendNextEntry(serviceId));
     }
+    const responseCount = values.getResponseCount(accessoryId);
     const request = homeGateway.writeCharacteristic(characteristicId, value);
     const outcome = await withTimeout(request).then(
       (): WriteOutcome => ({ status: 'succeeded' }),
       createErrorOutcome,
     );
-    if (outcome.status === 'timedOut') timedOutWrites.trackWrite(entry, request);
+    if (outcome.status === 'timedOut') timedOutWrites.trackWrite(entry, request, responseCount);
     busyServiceIds.delete(serviceId);
     recordOutcome(entry, outcome);
     sendNextEntry(serviceId);

@@ -44,7 +44,7 @@ export function createValueReader(
 ): ValueReader {
   const queuedAccessoryIds = new Set<string>();
   const visibleAccessories = new Set<{ accessoryId: string }>();
-  /** The accessories whose last refresh failed, so that their subscriptions can be missing. */
+  /** The accessories that missed a read or a subscription, to refresh when they recover. */
   const outdatedAccessoryIds = new Set<string>();
   let runningCount = 0;
 
@@ -60,6 +60,14 @@ export function createValueReader(
     }
   }
 
+  /** `responseCount` is that of the accessory when the read was sent. */
+  function recordUnansweredRead(accessoryId: string, responseCount: number): void {
+    outdatedAccessoryIds.add(accessoryId);
+    const hasAnsweredSince = values.getResponseCount(accessoryId) !== responseCount;
+    if (hasAnsweredSince) queueRefresh([accessoryId]);
+    else values.setResponding(accessoryId, false);
+  }
+
   async function readCharacteristic(
     characteristicId: string,
     timeoutMs?: number,
@@ -68,9 +76,7 @@ export function createValueReader(
     if (accessoryId === undefined) return { isRead: false, reason: 'notFound' };
     const responseCount = values.getResponseCount(accessoryId);
     const result = await requestValue(characteristicId, timeoutMs);
-    if (isUnanswered(result) && values.getResponseCount(accessoryId) === responseCount) {
-      values.setResponding(accessoryId, false);
-    }
+    if (isUnanswered(result)) recordUnansweredRead(accessoryId, responseCount);
     return result;
   }
 
@@ -96,10 +102,9 @@ export function createValueReader(
       outdatedAccessoryIds.add(accessoryId);
     }
     // One unanswered characteristic does not make the accessory unresponsive.
-    if (results.some(({ isRead }) => isRead) || !results.some(isUnanswered)) return;
-    const hasAnsweredSince = values.getResponseCount(accessoryId) !== responseCount;
-    if (hasAnsweredSince) queueRefresh([accessoryId]);
-    else values.setResponding(accessoryId, false);
+    if (results.some(isUnanswered) && !results.some(({ isRead }) => isRead)) {
+      recordUnansweredRead(accessoryId, responseCount);
+    }
   }
 
   function getNextAccessoryId(): string | undefined {
