@@ -2,6 +2,7 @@ import { redactSetupCodes } from './redactSetupCodes';
 
 test.each([
   '031-45-154',
+  '031\u201345\u2013154',
   '03145154',
   '0314 5154',
   '3497-011-2332',

@@ -1,14 +1,14 @@
 const QR_PAYLOAD_PATTERN = /X-HM:\/\/[0-9A-Z]+|MT:[0-9A-Z.*-]+/gi;
 
-/** Digits, with at most one hyphen or space between each two. */
-const DIGIT_SEQUENCE_PATTERN = /\d(?:[- ]?\d)+/g;
+/** Digits, with at most one dash or space between each two. */
+const DIGIT_SEQUENCE_PATTERN = /\d(?:[\s\p{Pd}]?\d)+/gu;
 
 /** A HomeKit code has 8 digits, and a Matter code has 11 or 21. */
 const CODE_LENGTHS = [8, 11, 21];
 
 /** Whether adjacent groups of `sequence` add up to the length of a code, as in "2 031-45-154". */
 function hasCodeLength(sequence: string): boolean {
-  const groups = sequence.split(/[- ]/);
+  const groups = sequence.split(/\D/);
   return groups.some((_, startIndex) => {
     let digitCount = 0;
     return groups.slice(startIndex).some((group) => {

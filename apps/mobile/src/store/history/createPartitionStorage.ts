@@ -11,6 +11,12 @@ import type { Reading, TimeSpan } from '@/domain/history/types';
 import type { KeyValueStorage } from '@/platform/keyValueStorage/KeyValueStorage';
 import type { NoticeStore } from '@/store/notices/createNoticeStore';
 
+/**
+ * AsyncStorage on iOS keeps every shorter value in one file, which it reads at launch and rewrites
+ * on each change. Trailing spaces give each partition a file of its own.
+ */
+const MIN_PARTITION_LENGTH = 1_025;
+
 export interface SeriesReading extends Reading {
   seriesId: string;
 }
@@ -29,6 +35,14 @@ export function createPartitionStorage(
   storage: KeyValueStorage,
   notices: NoticeStore,
 ): PartitionStorage {
+  /** The days of the last read. An open chart reads them again after each new reading. */
+  let cachedDays = new Map<string, { text: string; readings: Reading[] }>();
+
+  function parseWithCache(key: string, dayNumber: number, text: string): Reading[] {
+    const cachedDay = cachedDays.get(key);
+    return cachedDay?.text === text ? cachedDay.readings : (parsePartition(dayNumber, text) ?? []);
+  }
+
   /** Copies damaged text to a recovery key, because the caller replaces the partition. */
   async function parseOrRecover(key: string, dayNumber: number, text: string): Promise<Reading[]> {
     const readings = parsePartition(dayNumber, text);
@@ -50,7 +64,7 @@ export function createPartitionStorage(
         const text = textsByKey.get(key);
         const storedReadings = text ? await parseOrRecover(key, dayNumber, text) : [];
         const partition = appendToPartition(storedReadings, newReadings);
-        entries.push([key, serializePartition(dayNumber, partition)]);
+        entries.push([key, serializePartition(dayNumber, partition).padEnd(MIN_PARTITION_LENGTH)]);
       }
       await storage.multiSet(entries);
     },
@@ -62,11 +76,13 @@ export function createPartitionStorage(
       );
       const textsByKey = new Map(await storage.multiGet(keys));
       const days = keys.map((key, index) => {
-        const text = textsByKey.get(key);
-        return text ? (parsePartition(firstDayNumber + index, text) ?? []) : [];
+        const text = textsByKey.get(key) ?? '';
+        const readings = text ? parseWithCache(key, firstDayNumber + index, text) : [];
+        return { key, text, readings };
       });
+      cachedDays = new Map(days.map((day) => [day.key, day]));
       // Several times faster than `flat` on long arrays.
-      return ([] as Reading[]).concat(...days);
+      return ([] as Reading[]).concat(...days.map(({ readings }) => readings));
     },
 
     async deleteDaysBefore(timeMs) {

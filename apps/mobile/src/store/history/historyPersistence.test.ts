@@ -55,6 +55,25 @@ describe('saving', () => {
     expect(writtenKeys).toEqual([getPartitionKey(0)]);
   });
 
+  test('a day with one reading is too long for the manifest file of AsyncStorage', async () => {
+    const { fakes } = await startWithHistory([]);
+
+    await jest.advanceTimersByTimeAsync(FLUSH_DELAY_MS);
+
+    expect(fakes.keyValueStorage.items.get(getPartitionKey(0))?.length).toBeGreaterThan(1_024);
+  });
+
+  test('a chart includes a reading that was saved after its last read', async () => {
+    const app = await startWithHistory([]);
+    await jest.advanceTimersByTimeAsync(FLUSH_DELAY_MS);
+    await readLineValues(app);
+
+    app.fakes.homeGateway.setValue(THERMOMETER_ID, 25);
+    await jest.advanceTimersByTimeAsync(FLUSH_DELAY_MS);
+
+    expect((await readLineValues(app)).flat()).toContain(25);
+  });
+
   test('backgrounding saves at once', async () => {
     const app = await startWithHistory([]);
 

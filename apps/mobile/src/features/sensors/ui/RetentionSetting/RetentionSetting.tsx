@@ -19,17 +19,16 @@ export function RetentionSetting(): ReactElement {
   const { t } = useTranslation();
   const { history } = useStores();
   const retentionDays = useRecordValue(history.retentionRecord);
-  const [request, setRequest] = useState({ isOpen: false, days: retentionDays, startMs: 0 });
-  const closeRequest = (): void => setRequest({ ...request, isOpen: false });
+  const [request, setRequest] = useState<{ days: RetentionDays; startMs: number } | null>(null);
 
   function chooseRetention(days: RetentionDays): void {
     if (days >= retentionDays) void history.setRetentionDays(days);
-    else setRequest({ isOpen: true, days, startMs: getRetentionStartMs(days, Date.now()) });
+    else setRequest({ days, startMs: getRetentionStartMs(days, Date.now()) });
   }
 
   function confirmRetention(): void {
-    void history.setRetentionDays(request.days);
-    closeRequest();
+    if (request) void history.setRetentionDays(request.days);
+    setRequest(null);
   }
 
   return (
@@ -48,15 +47,15 @@ export function RetentionSetting(): ReactElement {
         {t('sensors.retention.hint')}
       </AppText>
       <ConfirmSheet
-        isOpen={request.isOpen}
-        title={t('sensors.retention.confirmTitle', { count: request.days })}
+        isOpen={request !== null}
+        title={t('sensors.retention.confirmTitle', { count: request?.days })}
         message={t('sensors.retention.confirmMessage', {
-          date: formatLongDate(request.startMs),
+          date: request && formatLongDate(request.startMs),
         })}
         confirmLabel={t('sensors.retention.confirm')}
         isDestructive
         onConfirm={confirmRetention}
-        onClose={closeRequest}
+        onClose={() => setRequest(null)}
       />
     </Card>
   );
