@@ -59,6 +59,23 @@ describe('typing', () => {
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Lamp');
   });
 
+  test('finds an accessory by its room and name, in either order', async () => {
+    await renderVault([], { url: TYPE_URL });
+    await pressButton(/^Link an accessory/);
+    fillField('Search accessories', 'lounge lamp');
+    expect(screen.getByRole('radio', { name: 'Lamp, Lounge' })).toBeOnTheScreen();
+  });
+
+  test('marks an accessory that already has a code', async () => {
+    const { fakes } = await renderVault([], { url: SCAN_URL });
+    await scanText(fakes, MATTER_PAYLOAD);
+    await pressButton('Save code');
+    await pressButton('Scan the next code');
+    await pressButton('Type the code instead');
+    await pressButton(/^Link an accessory/);
+    expect(screen.getByRole('radio', { name: 'Lamp, Lounge · Has a code' })).toBeOnTheScreen();
+  });
+
   test('keeps the input after a failed save', async () => {
     const { fakes } = await renderVault([], { url: TYPE_URL });
     fakes.secureStorage.failWritesAfter(0);

@@ -102,6 +102,16 @@ export const scenarios: Scenario[] = [
     path: '/vault/new?method=type',
     steps: (page) => pressButton(page, /^Link an accessory/),
   },
+  { name: 'vault-80-codes', fixture: 'large-home', path: '/vault' },
+  {
+    name: 'vault-80-codes-picker',
+    fixture: 'large-home',
+    path: '/vault/new?method=type',
+    async steps(page) {
+      await pressButton(page, /^Link an accessory/);
+      await page.getByLabel('Search accessories').fill('lamp');
+    },
+  },
   {
     name: 'vault-saved',
     path: '/vault/new?accessoryId=pendant',

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 
 import type { HomeIndex } from '@/domain/home/HomeIndex';
 import type { Accessory } from '@/domain/home/types';
-import { foldText, getNameError } from '@/domain/name/names';
+import { getNameError } from '@/domain/name/names';
 import { resolveReference } from '@/domain/reference/references';
 import { referenceSchemas } from '@/domain/reference/referenceSchemas';
+import { createSearchEntry, searchEntries } from '@/domain/search/searchEntries';
 
 import { parseSetupCode } from './parseSetupCode';
 import type { ParsedSetupCode } from './types';
@@ -64,10 +65,10 @@ export function getLinkedAccessory(
 
 /** Keeps the summaries in which each word of `query` occurs. Digits of a code never match. */
 export function searchSetupCodes(summaries: SetupCodeSummary[], query: string): SetupCodeSummary[] {
-  const words = foldText(query).split(/\s+/);
-  return summaries.filter(({ label, standard, accessory }) => {
-    const fields = [label, standard, accessory?.accessoryName, accessory?.roomName];
-    const text = foldText(fields.join(' '));
-    return words.every((word) => text.includes(word));
+  const entries = summaries.map((summary) => {
+    const { accessoryName = '', roomName = '', homeName = '' } = summary.accessory ?? {};
+    const keywords = [summary.standard, accessoryName, roomName, homeName];
+    return createSearchEntry(summary, summary.label, keywords);
   });
+  return searchEntries(entries, query);
 }

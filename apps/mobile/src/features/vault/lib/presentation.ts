@@ -21,7 +21,7 @@ export function getAccessoryBadge(
   const control = index.controlsByAccessoryId.get(accessory.id)?.[0];
   return control
     ? { icon: getControlIcon(control), iconTone: getControlTone(control) }
-    : { icon: 'router-wireless', iconTone: 'neutral' };
+    : { icon: accessory.isBridge ? 'router-wireless' : 'cube-outline', iconTone: 'neutral' };
 }
 
 function formatLink(index: HomeIndex, summary: SetupCodeSummary, t: TFunction): string {

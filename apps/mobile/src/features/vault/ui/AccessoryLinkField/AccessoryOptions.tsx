@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { foldText } from '@/domain/name/names';
+import { createSearchEntry, searchEntries } from '@/domain/search/searchEntries';
 import { useHomeIndex, useSelectedHome } from '@/store/hooks';
+import { useAccessoryIdsWithCode } from '@/store/vault/hooks';
 import { AppText } from '@/ui/AppText';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
@@ -22,20 +23,29 @@ export function AccessoryOptions({ selectedId, onSelect }: AccessoryOptionsProps
   const { t } = useTranslation();
   const index = useHomeIndex();
   const selectedHome = useSelectedHome();
+  const idsWithCode = useAccessoryIdsWithCode();
   const [query, setQuery] = useState('');
 
   const otherHomes = index.homes.filter((home) => home !== selectedHome);
-  const options = [...(selectedHome ? [selectedHome] : []), ...otherHomes]
-    .flatMap((home) =>
-      home.accessories.map((accessory) => {
-        const roomName = index.roomsById.get(accessory.roomId)?.name ?? '';
-        const location = home === selectedHome ? roomName : `${roomName} · ${home.name}`;
-        return { accessory, location };
-      }),
-    )
-    .filter(({ accessory, location }) =>
-      foldText(`${accessory.name} ${location}`).includes(foldText(query.trim())),
-    );
+  const entries = [...(selectedHome ? [selectedHome] : []), ...otherHomes].flatMap((home) =>
+    home.accessories.map((accessory) => {
+      const roomName = index.roomsById.get(accessory.roomId)?.name ?? '';
+      const hasCode = accessory.id !== selectedId && idsWithCode?.has(accessory.id) === true;
+      const subtitle = [
+        roomName,
+        home !== selectedHome && home.name,
+        hasCode && t('vault.form.hasCode'),
+      ]
+        .filter(Boolean)
+        .join(' · ');
+      const option = { accessory, hasCode, subtitle };
+      return createSearchEntry(option, accessory.name, [roomName, home.name]);
+    }),
+  );
+  // The accessories that still need a code come first.
+  const options = searchEntries(entries, query).sort(
+    (first, second) => Number(first.hasCode) - Number(second.hasCode),
+  );
   const hiddenCount = options.length - MAX_OPTION_COUNT;
 
   return (
@@ -57,13 +67,13 @@ export function AccessoryOptions({ selectedId, onSelect }: AccessoryOptionsProps
           isSelected={selectedId === null}
           onPress={() => onSelect(null)}
         />
-        {options.slice(0, MAX_OPTION_COUNT).map(({ accessory, location }) => (
+        {options.slice(0, MAX_OPTION_COUNT).map(({ accessory, subtitle }) => (
           <ListRow
             key={accessory.id}
             role="radio"
             {...getAccessoryBadge(index, accessory)}
             title={accessory.name}
-            subtitle={location}
+            subtitle={subtitle}
             isSelected={accessory.id === selectedId}
             onPress={() => onSelect(accessory.id)}
           />

@@ -18,7 +18,8 @@ export function VaultScreen(): ReactElement {
   const unlock = useVaultUnlock();
 
   if (!isWide) return <SetupCodeList />;
-  if (firstSummary) return <SetupCodeDetail summary={firstSummary} unlock={unlock} />;
+  if (firstSummary)
+    return <SetupCodeDetail key={firstSummary.id} summary={firstSummary} unlock={unlock} />;
   return (
     <ScrollScreen title={t('vault.list.statusTitle')} variant="root">
       <VaultStatus />
