@@ -19,16 +19,17 @@ export function RetentionSetting(): ReactElement {
   const { t } = useTranslation();
   const { history } = useStores();
   const retentionDays = useRecordValue(history.retentionRecord);
-  const [request, setRequest] = useState<{ days: RetentionDays; startMs: number } | null>(null);
+  const [request, setRequest] = useState({ isOpen: false, days: retentionDays, startMs: 0 });
+  const closeRequest = (): void => setRequest({ ...request, isOpen: false });
 
   function chooseRetention(days: RetentionDays): void {
     if (days >= retentionDays) void history.setRetentionDays(days);
-    else setRequest({ days, startMs: getRetentionStartMs(days, Date.now()) });
+    else setRequest({ isOpen: true, days, startMs: getRetentionStartMs(days, Date.now()) });
   }
 
   function confirmRetention(): void {
-    if (request) void history.setRetentionDays(request.days);
-    setRequest(null);
+    void history.setRetentionDays(request.days);
+    closeRequest();
   }
 
   return (
@@ -47,15 +48,15 @@ export function RetentionSetting(): ReactElement {
         {t('sensors.retention.hint')}
       </AppText>
       <ConfirmSheet
-        isOpen={request !== null}
-        title={t('sensors.retention.confirmTitle', { count: request?.days })}
+        isOpen={request.isOpen}
+        title={t('sensors.retention.confirmTitle', { count: request.days })}
         message={t('sensors.retention.confirmMessage', {
-          date: request && formatLongDate(request.startMs),
+          date: formatLongDate(request.startMs),
         })}
         confirmLabel={t('sensors.retention.confirm')}
         isDestructive
         onConfirm={confirmRetention}
-        onClose={() => setRequest(null)}
+        onClose={closeRequest}
       />
     </Card>
   );
