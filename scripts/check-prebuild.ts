@@ -178,12 +178,18 @@ function checkNativeModules(): void {
     '--packages',
     'porchlight-billing',
     'porchlight-home',
+    'porchlight-privacy',
   ]);
   assert.deepEqual(
     readText(providerPath)
       .match(/(?<=module: )\w+/g)
       ?.sort(),
-    ['PorchlightBillingModule', 'PorchlightCompanion', 'PorchlightHomeModule'],
+    [
+      'PorchlightBillingModule',
+      'PorchlightCompanion',
+      'PorchlightHomeModule',
+      'PorchlightPrivacyModule',
+    ],
   );
 }
 

@@ -13,6 +13,7 @@ import { createDeviceCompanionPublisher } from '@/platform/companionPublisher/cr
 import { createDeviceAuthenticator } from '@/platform/deviceAuthenticator/createDeviceAuthenticator';
 import { loadHomeKitGateway } from '@/platform/homeGateway/loadHomeKitGateway';
 import { createDeviceQrScanner } from '@/platform/qrScanner/createDeviceQrScanner';
+import { createDeviceSecretProtector } from '@/platform/secretProtector/createDeviceSecretProtector';
 import { createDeviceSecureStorage } from '@/platform/secureStorage/createDeviceSecureStorage';
 import { DeviceTimePicker } from '@/platform/timePicker/DeviceTimePicker';
 
@@ -26,6 +27,7 @@ const dependencies: AppDependencies = {
   homeGateway: loadHomeKitGateway(),
   keyValueStorage: AsyncStorage,
   qrScanner: createDeviceQrScanner(),
+  secretProtector: createDeviceSecretProtector(),
   secureStorage: createDeviceSecureStorage(),
   systemSettingsLauncher: { openSettings: () => Linking.openSettings() },
   TimePicker: DeviceTimePicker,

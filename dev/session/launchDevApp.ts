@@ -10,6 +10,7 @@ import { createIndexedDbSessionStorage } from '../browser/createIndexedDbSession
 import { loadCanvasKit } from '../browser/loadCanvasKit';
 import { FakeTimePicker } from '../components/FakeTimePicker';
 import { FakeQrScanner } from '../fakes/FakeQrScanner';
+import { FakeSecretProtector } from '../fakes/FakeSecretProtector';
 import { createFileSessionStorage } from './createFileSessionStorage';
 import { readRequestedSource } from './readRequestedSource';
 import type { SessionSource } from './SessionStorage';
@@ -18,7 +19,7 @@ import { startSession, type Session } from './startSession';
 const ACCESSORY_LATENCY_MS = 40;
 
 export type DevFakes = Session['fakes'] &
-  Pick<AppDependencies, 'TimePicker'> & { qrScanner: FakeQrScanner };
+  Pick<AppDependencies, 'secretProtector' | 'TimePicker'> & { qrScanner: FakeQrScanner };
 
 export interface DevApp {
   App: ComponentType<{ dependencies: AppDependencies }>;
@@ -44,7 +45,12 @@ export async function launchDevApp(): Promise<DevApp> {
     ? startBrowserSession()
     : startSession(createFileSessionStorage(), null));
 
-  const fakes = { ...session.fakes, qrScanner: new FakeQrScanner(), TimePicker: FakeTimePicker };
+  const fakes = {
+    ...session.fakes,
+    qrScanner: new FakeQrScanner(),
+    secretProtector: new FakeSecretProtector(),
+    TimePicker: FakeTimePicker,
+  };
   fakes.homeGateway.faults.latencyMs = ACCESSORY_LATENCY_MS;
   createDeviceAppLifecycle().subscribe((event) => fakes.appLifecycle.emit(event));
   Object.assign(globalThis, { fakes });

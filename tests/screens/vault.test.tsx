@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import * as Clipboard from 'expo-clipboard';
 
 import { buildSetupCode } from '../../dev/builders/buildSetupCode';
 import { advanceTime } from '../support/renderApp';
@@ -79,6 +78,13 @@ describe('revealing a code', () => {
     expect(screen.getByText(DOOR_DIGITS)).toBeVisible();
   });
 
+  test('covers the snapshot of the app until the vault locks', async () => {
+    const { fakes } = await renderVault(CODES, { url: DOOR_URL });
+    expect(fakes.secretProtector.coverRequestCount).toBe(1);
+    await act(async () => fakes.appLifecycle.moveToBackground());
+    expect(fakes.secretProtector.coverRequestCount).toBe(0);
+  });
+
   test('ends when the app is backgrounded', async () => {
     const { fakes } = await renderVault(CODES, { url: DOOR_URL });
     await act(async () => fakes.appLifecycle.moveToBackground());
@@ -93,10 +99,18 @@ describe('a revealed code', () => {
     expect(screen.getByText(/Enter the digits when you pair/)).toBeOnTheScreen();
   });
 
+  test('is copied for five minutes only', async () => {
+    const { fakes } = await renderVault(CODES, { url: DOOR_URL });
+    await pressButton('Copy code');
+    expect(fakes.secretProtector.copiedSecrets).toEqual([
+      { text: '03145154', lifetimeMs: 300_000 },
+    ]);
+  });
+
   test('is copied before pairing starts', async () => {
     const { fakes } = await renderVault(CODES, { url: DOOR_URL });
     await pressButton('Copy code and pair');
-    expect(Clipboard.setStringAsync).toHaveBeenCalledWith('03145154');
+    expect(fakes.secretProtector.copiedSecrets).toMatchObject([{ text: '03145154' }]);
     expect(fakes.homeGateway.recordedCalls.map(({ method }) => method)).toContain('pairAccessory');
   });
 

@@ -9,6 +9,7 @@ import { DependenciesContext } from '@/store/contexts';
 import { FakeTimePicker } from '../../dev/components/FakeTimePicker';
 import type { FakeStoreDependencies } from '../../dev/fakes/createFakeStoreDependencies';
 import { FakeQrScanner } from '../../dev/fakes/FakeQrScanner';
+import { FakeSecretProtector } from '../../dev/fakes/FakeSecretProtector';
 import type { Fixture } from '../../dev/fixtures/Fixture';
 import { buildFixture, type FixtureName } from '../../dev/fixtures/fixtures';
 import { createSeededFakes } from '../../dev/seeds/createSeededFakes';
@@ -18,6 +19,7 @@ const ROUTES_DIRECTORY = path.join(__dirname, '../../apps/mobile/app');
 
 export type AppFakes = FakeStoreDependencies & {
   qrScanner: FakeQrScanner;
+  secretProtector: FakeSecretProtector;
   TimePicker: typeof FakeTimePicker;
 };
 
@@ -73,6 +75,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   const fakes = {
     ...(await createSeededFakes({ ...baseFixture, ...overrides }, fixtureName)),
     qrScanner: new FakeQrScanner(),
+    secretProtector: new FakeSecretProtector(),
     TimePicker: FakeTimePicker,
   };
   await prepare?.(fakes);

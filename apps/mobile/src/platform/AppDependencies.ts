@@ -6,6 +6,7 @@ import type { DeviceAuthenticator } from './deviceAuthenticator/DeviceAuthentica
 import type { HomeGateway } from './homeGateway/HomeGateway';
 import type { KeyValueStorage } from './keyValueStorage/KeyValueStorage';
 import type { QrScanner } from './qrScanner/QrScanner';
+import type { SecretProtector } from './secretProtector/SecretProtector';
 import type { SecureStorage } from './secureStorage/SecureStorage';
 import type { SystemSettingsLauncher } from './systemSettingsLauncher/SystemSettingsLauncher';
 import type { TimePicker } from './timePicker/TimePicker';
@@ -28,5 +29,6 @@ export interface StoreDependencies {
 /** Everything outside the app. An entry point builds this object and passes it to `App`. */
 export interface AppDependencies extends StoreDependencies {
   qrScanner: QrScanner;
+  secretProtector: SecretProtector;
   TimePicker: TimePicker;
 }
