@@ -8,8 +8,9 @@ import {
   buildSensor,
   defineService,
 } from '../../dev/builders';
-import { pressByRole, renderDetail, renderTiles } from '../support/renderAccessories';
+import { renderDetail, renderTiles } from '../support/renderAccessories';
 import { advanceTime, renderApp, type AppFakes } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
 
 const lamp = buildLight('Lamp', { brightness: 50 });
 const gang = buildAccessory(

@@ -5,8 +5,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { ThermostatMode } from '@/domain/hap/enumValues';
 
 import { buildHeaterCooler, buildThermostat } from '../../dev/builders';
-import { listWrites, pressByRole, renderDetail } from '../support/renderAccessories';
+import { listWrites, renderDetail } from '../support/renderAccessories';
 import { advanceTime } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
 
 const mockLocale = { languageTag: 'en-GB', temperatureUnit: 'celsius' };
 

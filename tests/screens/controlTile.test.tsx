@@ -12,8 +12,9 @@ import {
   buildThermostat,
   defineService,
 } from '../../dev/builders';
-import { listWrites, pressByRole, renderTiles, reportValue } from '../support/renderAccessories';
+import { listWrites, renderTiles, reportValue } from '../support/renderAccessories';
 import { advanceTime } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
 
 const LOCK_STATE_ID = 'door.lockMechanism.lockCurrentState';
 

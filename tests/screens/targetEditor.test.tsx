@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildHome, buildLock, buildScene, buildThermostat } from '../../dev/builders';
-import { listWrites, pressByRole } from '../support/renderAccessories';
+import { listWrites } from '../support/renderAccessories';
 import { renderApp } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
 
 function renderSceneEditor() {
   const thermostat = buildThermostat('Heating', {

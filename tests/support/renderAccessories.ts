@@ -1,16 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { resolveControls } from '@/domain/control/resolveControls';
 import type { Accessory, CharacteristicValue } from '@/domain/home/types';
 
 import { buildHome } from '../../dev/builders';
-import {
-  advanceTime,
-  renderApp,
-  type AppFakes,
-  type RenderAppOptions,
-  type RenderedApp,
-} from './renderApp';
+import { renderApp, type AppFakes, type RenderAppOptions, type RenderedApp } from './renderApp';
 
 /** Opens the Dashboard of a home in which every control of `accessory` is a favorite. */
 export function renderTiles(
@@ -31,11 +25,6 @@ export function renderDetail(
 ): Promise<RenderedApp> {
   const url = `/accessory/${resolveControls(accessory)[0]?.serviceId}`;
   return renderTiles(accessory, { url, favoriteServiceIds: [], ...options });
-}
-
-export async function pressByRole(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 /** Has the accessory report a value that changed outside the app. */
