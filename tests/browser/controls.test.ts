@@ -41,3 +41,19 @@ test('dragging the thermostat dial to its top writes the middle of the range onc
     { characteristicId: 'thermostat.thermostat.targetTemperature', value: 20 },
   ]);
 });
+
+test('a slider takes a second drag after the first', async () => {
+  const page = await openApp({ path: '/accessory/reading-lamp.lightbulb' });
+  const slider = page.getByRole('slider', { name: 'Brightness' });
+  const { x, y } = await getCenter(slider);
+
+  for (const endX of [x - 100, x]) {
+    await slider.hover();
+    await page.mouse.down();
+    await page.mouse.move(x + 20, y);
+    await page.mouse.move(endX, y, { steps: 5 });
+    await page.mouse.up();
+  }
+
+  expect(await slider.getAttribute('aria-valuetext')).toBe('50%');
+});

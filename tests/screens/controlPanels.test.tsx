@@ -9,12 +9,13 @@ import {
   buildSecuritySystem,
   buildValve,
 } from '../../dev/builders';
-import { listWrites, pressByRole, renderDetail, reportValue } from '../support/renderAccessories';
+import { listWrites, renderDetail, reportValue } from '../support/renderAccessories';
 import { advanceTime } from '../support/renderApp';
+import { pressByRole } from '../support/screenActions';
 
 async function moveSlider(
   role: string,
-  eventName: 'valueChange' | 'slidingComplete',
+  eventName: 'slidingStart' | 'valueChange' | 'slidingComplete',
   value: number,
 ): Promise<void> {
   fireEvent(
@@ -51,6 +52,15 @@ describe('the light panel', () => {
       ['brightness', 60],
       ['on', true],
     ]);
+  });
+
+  it('writes nothing when a touch on the thumb ends without moving it', async () => {
+    const { fakes } = await renderDetail(buildLight('Lamp', { brightness: 10 }));
+
+    await moveSlider('brightness', 'slidingStart', 10);
+    await moveSlider('brightness', 'slidingComplete', 10);
+
+    expect(listWrites(fakes)).toEqual([]);
   });
 
   it('holds the thumb while the bulb fades, and then follows an outside change', async () => {

@@ -8,7 +8,9 @@ export const useLabeledSliderStyles = createStylesHook(({ colors }) => ({
   // The touch target extends below the track; this keeps the visible gaps even.
   root: { marginBottom: -spacing.xs },
   labels: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
+  // Stacked, so that a change of the value's width cannot move the track during a drag.
+  largeTextLabels: { alignItems: 'flex-start', flexDirection: 'column', gap: 0 },
+  label: { flexGrow: 1, flexShrink: 1 },
   target: { height: sizes.touchTarget, justifyContent: 'center' },
   disabled: { opacity: opacity.disabled },
   track: {

@@ -1,13 +1,14 @@
-import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 
-import { sizes, type Tone } from '@/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import type { Tone } from '@/theme';
 import { AppText } from '@/ui/AppText';
 
 import { useLabeledSliderStyles } from './LabeledSlider.styles';
 import { getAdjustedValue, getTrackFraction } from './sliderRange';
+import { SliderInput } from './SliderInput';
 import { SliderTrack } from './SliderTrack';
 
 interface LabeledSliderProps {
@@ -20,7 +21,7 @@ interface LabeledSliderProps {
   formatValue: (value: number) => string;
   /** Called for each movement of a drag. */
   onChange?: (value: number) => void;
-  /** Called when a drag ends, and for each screen reader adjustment. */
+  /** Called when a drag that moved the thumb ends, and for each screen reader adjustment. */
   onCommit: (value: number) => void;
   tone?: Tone;
   /** Evenly spaced color stops that replace the fill. */
@@ -50,6 +51,7 @@ export function LabeledSlider({
 }: LabeledSliderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useLabeledSliderStyles();
+  const { isLargeText } = useWindowLayout();
   const [dragValue, setDragValue] = useState<number | null>(null);
   const range = { min, max, step };
   const thumbValue = dragValue ?? value ?? min;
@@ -66,7 +68,7 @@ export function LabeledSlider({
 
   return (
     <View style={styles.root}>
-      <View aria-hidden style={styles.labels}>
+      <View aria-hidden style={[styles.labels, isLargeText && styles.largeTextLabels]}>
         <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
@@ -92,30 +94,20 @@ export function LabeledSlider({
           tone={tone}
           gradient={gradient}
         />
-        <View aria-hidden style={styles.inputLayer}>
-          <Slider
-            tapToSeek
-            value={thumbValue}
-            minimumValue={min}
-            maximumValue={max}
-            step={step}
-            disabled={isDisabled}
-            minimumTrackTintColor="transparent"
-            maximumTrackTintColor="transparent"
-            thumbTintColor="transparent"
-            thumbSize={sizes.sliderTrack}
-            onValueChange={(nextValue) => {
-              setDragValue(nextValue);
-              onChange?.(nextValue);
-            }}
-            onSlidingComplete={(finalValue) => {
-              setDragValue(null);
-              onCommit(finalValue);
-            }}
-            style={styles.input}
-            testID={testID}
-          />
-        </View>
+        <SliderInput
+          {...range}
+          value={thumbValue}
+          isDisabled={isDisabled}
+          onChange={(nextValue) => {
+            setDragValue(nextValue);
+            onChange?.(nextValue);
+          }}
+          onCommit={(finalValue) => {
+            setDragValue(null);
+            onCommit(finalValue);
+          }}
+          testID={testID}
+        />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-interface SliderRange {
+export interface SliderRange {
   min: number;
   max: number;
   step: number;
