@@ -5,6 +5,7 @@ export {
   colorTemperatureGradient,
   durationsMs,
   fontFamilies,
+  MAX_BODY_FONT_SCALE,
   opacity,
   radius,
   sizes,

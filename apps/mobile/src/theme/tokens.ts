@@ -170,6 +170,9 @@ export const fontFamilies = {
   semiBold: 'Figtree-SemiBold',
 } as const;
 
+/** At a larger scale, body text would outgrow a heading and break words on a phone. */
+export const MAX_BODY_FONT_SCALE = 2.4;
+
 export const typography = {
   display: { fontFamily: fontFamilies.semiBold, fontSize: 48, lineHeight: 54, letterSpacing: -1 },
   title: { fontFamily: fontFamilies.semiBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.5 },

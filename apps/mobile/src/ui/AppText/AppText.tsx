@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
+
+import { MAX_BODY_FONT_SCALE } from '@/theme';
 
 import { useToneStyles, styles, variantStyles } from './AppText.styles';
 
@@ -13,6 +15,7 @@ interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
   /** Gives every digit the same width, for a value that changes. */
   isTabular?: boolean;
+  ref?: Ref<Text>;
 }
 
 /** Large styles scale less than body text, as the system's own do. */
@@ -35,7 +38,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_BODY_FONT_SCALE}
       {...textProps}
       style={[
         variantStyles[variant],

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Tone } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import type { IconName } from '@/ui/Icon';
@@ -31,11 +32,13 @@ export function ListRowContent({
   isDestructive = false,
 }: ListRowContentProps): ReactElement {
   const styles = useListRowStyles();
+  // Large text needs the row's full width, so the icon is omitted and the value moves below.
+  const { isLargeText } = useWindowLayout();
 
   return (
     <>
       {leading}
-      {icon && (
+      {icon && !isLargeText && (
         <IconBadge icon={icon} tone={isDestructive ? 'danger' : iconTone} isSolid={isIconSolid} />
       )}
       <View style={styles.text}>
@@ -47,8 +50,9 @@ export function ListRowContent({
             {subtitle}
           </AppText>
         ) : null}
+        {value && isLargeText ? <AppText tone="secondary">{value}</AppText> : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <AppText tone="secondary" align="right" isTabular style={styles.value}>
           {value}
         </AppText>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { useAppTheme } from '@/theme';
+import { MAX_BODY_FONT_SCALE, useAppTheme } from '@/theme';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 
@@ -38,6 +38,7 @@ export function SearchField({
         autoFocus={autoFocus}
         enterKeyHint="search"
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent.solid}

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { useAppTheme } from '@/theme';
+import { MAX_BODY_FONT_SCALE, useAppTheme } from '@/theme';
 import { AppText } from '@/ui/AppText';
 
 import { useTextFieldStyles } from './TextField.styles';
@@ -43,6 +43,7 @@ export function TextField({
         aria-label={label}
         accessibilityHint={message}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent.solid}
         {...inputProps}

@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '48%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Control } from '@/domain/control/types';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -26,8 +26,7 @@ interface ControlTileProps {
 /** Extends the main target over the content that overflows its frame. */
 const MAIN_HIT_SLOP = { bottom: sizes.touchTarget };
 
-/** In a narrower window, a word such as "Unlocking…" does not fit beside a full-size badge. */
-const MIN_REGULAR_WINDOW_WIDTH = 360;
+/** In a narrow window, a word such as "Unlocking…" does not fit beside a full-size badge. */
 const COMPACT_BADGE_SIZE = 32;
 
 export function ControlTile({ control, subtitle = 'room' }: ControlTileProps): ReactElement {
@@ -35,8 +34,7 @@ export function ControlTile({ control, subtitle = 'room' }: ControlTileProps): R
   const { t } = context;
   const styles = useControlTileStyles();
   const { colors } = useAppTheme();
-  const { isLargeText } = useWindowLayout();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const { isLargeText, isNarrow } = useWindowLayout();
   const roomName = useHomeIndex().roomsById.get(control.roomId)?.name;
   const state = useLiveControlState(control);
   const { activateTile, openDetail } = useTileActions(control, context);
@@ -50,7 +48,7 @@ export function ControlTile({ control, subtitle = 'room' }: ControlTileProps): R
     ? `${t('controls.noResponse')}, ${t('controls.lastKnown', { state: stateText })}`
     : stateText;
   const tone = state.isActive ? getControlTone(control, state) : 'neutral';
-  const detailVariant = isCompact ? 'footnote' : 'caption';
+  const detailVariant = isNarrow ? 'footnote' : 'caption';
   const isTinted = state.isActive && !state.isStale;
 
   return (
@@ -74,7 +72,7 @@ export function ControlTile({ control, subtitle = 'room' }: ControlTileProps): R
               icon={getControlIcon(control, state)}
               tone={tone}
               isSolid={isTinted}
-              size={isCompact ? COMPACT_BADGE_SIZE : sizes.badge}
+              size={isNarrow ? COMPACT_BADGE_SIZE : sizes.badge}
             />
             <AppText
               variant={detailVariant}

@@ -2,7 +2,7 @@ import { createStylesHook, spacing } from '@/theme';
 
 export const useMotorHeroStyles = createStylesHook(({ colors }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexBasis: 110, flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '48%' },
   frame: {
     backgroundColor: colors.surface,
     borderRadius: spacing.sm,

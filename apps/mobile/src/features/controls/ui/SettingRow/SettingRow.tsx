@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { AppText } from '@/ui/AppText';
 
 import { styles } from './SettingRow.styles';
@@ -13,8 +14,10 @@ interface SettingRowProps {
 }
 
 export function SettingRow({ label, value, children }: SettingRowProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
+
   return (
-    <View accessible={!children} style={styles.row}>
+    <View accessible={!children} style={[styles.row, isLargeText && styles.largeTextRow]}>
       <AppText variant="label" style={styles.label}>
         {label}
       </AppText>

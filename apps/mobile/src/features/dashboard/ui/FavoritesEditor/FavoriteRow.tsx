@@ -32,7 +32,7 @@ export function FavoriteRow({
 }: FavoriteRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { isNarrow, isLargeText } = useWindowLayout();
+  const { isNarrow } = useWindowLayout();
   const roomName = useHomeIndex().roomsById.get(control.roomId)?.name;
   const name = formatControlName(control, t);
 
@@ -40,7 +40,7 @@ export function FavoriteRow({
     <View style={styles.row}>
       <ListRow
         variant="card"
-        icon={isNarrow || isLargeText ? undefined : getControlIcon(control)}
+        icon={isNarrow ? undefined : getControlIcon(control)}
         iconTone={getControlTone(control)}
         title={name}
         subtitle={roomName}

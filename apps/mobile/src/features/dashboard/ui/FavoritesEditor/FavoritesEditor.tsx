@@ -20,6 +20,8 @@ interface FavoritesEditorProps {
 
 /** The pan gesture must yield to scrolling while idle, and follow at once when a row is lifted. */
 const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
+/** The hint does not scroll, so it must leave space for the list. */
+const MAX_HINT_FONT_SCALE = 1.5;
 const DROP_ANIMATION = { damping: 40, stiffness: 400, mass: 0.4, overshootClamping: true };
 
 export function FavoritesEditor({ controls, onDone }: FavoritesEditorProps): ReactElement {
@@ -37,7 +39,7 @@ export function FavoritesEditor({ controls, onDone }: FavoritesEditorProps): Rea
       title={t('dashboard.favorites.title')}
       actions={<Button variant="text" label={t('common.done')} onPress={onDone} />}
       toolbar={
-        <AppText variant="caption" tone="secondary">
+        <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}>
           {t('dashboard.favorites.editHint')}
         </AppText>
       }
