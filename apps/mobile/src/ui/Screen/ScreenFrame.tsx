@@ -1,15 +1,14 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme';
 
 import { useScreenStyles } from './Screen.styles';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { TabBarHeightContext } from './TabBarHeightContext';
-import { useScreenBottomInset, useScreenColumnStyle } from './useScreenContentStyle';
+import { useScreenColumnStyle } from './useScreenContentStyle';
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
   /** Pinned below the header. */
@@ -32,8 +31,6 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowLayout();
   const columnStyle = useScreenColumnStyle(isFullWidth);
-  const bottomInset = useScreenBottomInset();
-  const tabBarHeight = useContext(TabBarHeightContext);
   const paddingTop = Math.max(insets.top, spacing.md) + (isWide ? spacing.md : 0);
 
   return (
@@ -43,15 +40,7 @@ export function ScreenFrame({
         {toolbar}
       </View>
       <View style={styles.body}>{children}</View>
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: tabBarHeight + bottomInset }} style={styles.footer}>
-          <View
-            style={[columnStyle, styles.footerContent, { paddingBottom: bottomInset + spacing.md }]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      ) : null}
+      {footer ? <ScreenFooter isFullWidth={isFullWidth}>{footer}</ScreenFooter> : null}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,16 +24,27 @@ export interface ToastContent {
 }
 
 interface ToastProps extends ToastContent {
+  isBottomEdgeReserved: boolean;
   onDismiss: () => void;
 }
 
-export function Toast({ message, tone = 'neutral', action, onDismiss }: ToastProps): ReactElement {
+export function Toast({
+  message,
+  tone = 'neutral',
+  action,
+  isBottomEdgeReserved,
+  onDismiss,
+}: ToastProps): ReactElement {
   const announce = useAnnounce();
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowLayout();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const inverseColors = appThemes[useAppTheme().scheme === 'light' ? 'dark' : 'light'].colors;
   const durationMs = action ? DURATION_WITH_ACTION_MS : DURATION_MS;
-  const bottom = insets.bottom + (isWide ? spacing.xl : sizes.tabBar + spacing.md);
+  const position =
+    isBottomEdgeReserved || isKeyboardVisible
+      ? { top: Math.max(insets.top, spacing.sm) }
+      : { bottom: insets.bottom + (isWide ? spacing.xl : sizes.tabBar + spacing.md) };
 
   useEffect(() => {
     announce(message);
@@ -41,7 +53,7 @@ export function Toast({ message, tone = 'neutral', action, onDismiss }: ToastPro
   }, [announce, message, durationMs, onDismiss]);
 
   return (
-    <View style={[styles.layer, { bottom }]}>
+    <View style={[styles.layer, position]}>
       <Animated.View
         entering={FadeIn.duration(durationsMs.normal)}
         style={[styles.toast, { backgroundColor: inverseColors.surface }]}

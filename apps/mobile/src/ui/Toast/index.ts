@@ -1,1 +1,1 @@
-export { ToastHost, useToast } from './ToastHost';
+export { ToastHost, useReserveBottomEdge, useToast } from './ToastHost';
