@@ -8,6 +8,7 @@ import { createDeviceAppLifecycle } from '@/platform/appLifecycle/createDeviceAp
 import { BrowserFileTransfer } from '../browser/BrowserFileTransfer';
 import { createIndexedDbSessionStorage } from '../browser/createIndexedDbSessionStorage';
 import { loadCanvasKit } from '../browser/loadCanvasKit';
+import { polyfillAccessibilityInfo } from '../browser/polyfillAccessibilityInfo';
 import { FakeTimePicker } from '../components/FakeTimePicker';
 import { FakeQrScanner } from '../fakes/FakeQrScanner';
 import { FakeSecretProtector } from '../fakes/FakeSecretProtector';
@@ -30,6 +31,7 @@ export interface DevApp {
 }
 
 async function startBrowserSession(): Promise<Session> {
+  polyfillAccessibilityInfo();
   const [storage, requestedSource] = await Promise.all([
     createIndexedDbSessionStorage(),
     readRequestedSource(window.location.search),

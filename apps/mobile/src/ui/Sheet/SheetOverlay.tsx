@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -14,9 +14,10 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, sizes, spacing } from '@/theme';
-import { AppText } from '@/ui/AppText';
+import { useReserveBottomEdge } from '@/ui/Toast';
 
 import { useSheetStyles } from './Sheet.styles';
+import { SheetHeader } from './SheetHeader';
 import { useIsTopSheet } from './SheetHost';
 
 export interface SheetProps {
@@ -32,7 +33,12 @@ export interface SheetProps {
 const MAX_SHEET_WIDTH = 560;
 const ANIMATION = { duration: durationsMs.slow, easing: Easing.out(Easing.cubic) };
 /** Leaves horizontal drags to the sliders in the sheet. */
-const PAN_THRESHOLD: [number, number] = [-12, 12];
+const FAIL_OFFSET_X: [number, number] = [-20, 20];
+/**
+ * Downwards only, and beyond the threshold of a scroll view, so that overflowing content scrolls
+ * instead. Toggling `enableContentPanningGesture` would remount the content and lose typed text.
+ */
+const ACTIVE_OFFSET_Y = 20;
 
 export function SheetOverlay({
   isOpen,
@@ -48,14 +54,15 @@ export function SheetOverlay({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const isTopSheet = useIsTopSheet(isOpen);
+  useReserveBottomEdge(isOpen);
   const sheetRef = useRef<BottomSheet>(null);
-  const [contentHeight, setContentHeight] = useState(0);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const headerHeightRef = useRef(0);
   // Runs from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   const maxHeight = window.height - insets.top - sizes.touchTarget;
-  const isScrollable = contentHeight >= maxHeight - 1;
   const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.lg;
   const marginHorizontal = Math.max(0, (window.width - MAX_SHEET_WIDTH) / 2);
 
@@ -65,6 +72,11 @@ export function SheetOverlay({
       sheetRef.current?.forceClose();
     }
   }, [isOpen]);
+
+  /** A sheet's text field follows its header, which can fill the space above the keyboard. */
+  function scrollFieldIntoView(): void {
+    if (keyboardHeight > 0) scrollViewRef.current?.scrollTo({ y: headerHeightRef.current });
+  }
 
   return (
     <View
@@ -90,9 +102,8 @@ export function SheetOverlay({
         accessibilityLabel={null}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
-        activeOffsetY={PAN_THRESHOLD}
-        failOffsetX={PAN_THRESHOLD}
-        enableContentPanningGesture={!isScrollable}
+        activeOffsetY={ACTIVE_OFFSET_Y}
+        failOffsetX={FAIL_OFFSET_X}
         enableOverDrag={false}
         overDragResistanceFactor={0}
         enablePanDownToClose
@@ -101,21 +112,22 @@ export function SheetOverlay({
         handleComponent={SheetHandle}
         style={[styles.sheet, { marginHorizontal }]}
       >
-        <BottomSheetView
-          onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
-          style={[styles.content, { maxHeight, paddingBottom }]}
-        >
+        <BottomSheetView style={[styles.content, { maxHeight, paddingBottom }]}>
           <ScrollView
+            ref={scrollViewRef}
+            onLayout={scrollFieldIntoView}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
-            <View style={styles.header}>
-              <AppText role="heading" variant="heading">
-                {title}
-              </AppText>
-              {subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
-            </View>
+            <SheetHeader
+              title={title}
+              subtitle={subtitle}
+              isTopSheet={isTopSheet}
+              onLayout={({ nativeEvent }) => {
+                headerHeightRef.current = nativeEvent.layout.height;
+              }}
+            />
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
