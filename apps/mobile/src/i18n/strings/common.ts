@@ -14,6 +14,7 @@ export const common = {
   loading: 'Loading',
   more: 'More',
   name: 'Name',
+  opensMenu: 'Opens a menu',
   retry: 'Try again',
   save: 'Save',
   search: 'Search',

@@ -7,6 +7,7 @@ export const shell = {
     vault: 'Vault',
     settings: 'Settings',
   },
+  tabRole: 'tab',
   notFound: {
     title: 'This page is not here',
     message: 'The link may be out of date.',

@@ -34,6 +34,7 @@ function LargeTitle({
   title,
   onTitlePress,
 }: Pick<ScreenHeaderProps, 'title' | 'onTitlePress'>): ReactElement {
+  const { t } = useTranslation();
   const styles = useScreenStyles();
   const { colors } = useAppTheme();
   const { isNarrow, isWide } = useWindowLayout();
@@ -53,6 +54,7 @@ function LargeTitle({
     <Touchable
       aria-label={title}
       aria-expanded={false}
+      accessibilityHint={t('common.opensMenu')}
       onPress={() => onTitlePress()}
       style={styles.largeTitle}
     >

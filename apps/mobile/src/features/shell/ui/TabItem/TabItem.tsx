@@ -30,6 +30,8 @@ export function TabItem({ tab, placement, isSelected, onPress }: TabItemProps): 
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
+      // iOS has no trait for the tab role, so VoiceOver would read the label as plain text.
+      accessibilityValue={{ text: t('shell.tabRole') }}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
