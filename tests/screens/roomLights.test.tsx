@@ -120,6 +120,25 @@ describe('shared brightness', () => {
     expect(sentValues.at(-1)).toBe(27);
   });
 
+  test('switches the lights on when all of them are off', async () => {
+    await renderRoom([
+      buildLight('Lamp', { brightness: 9 }),
+      buildLight('Spot', { brightness: 9 }),
+    ]);
+
+    await fireSliderEvent('brightness', 'slidingComplete', 40);
+
+    expect(screen.getByText('2 of 2 lights on')).toBeOnTheScreen();
+  });
+
+  test('does not switch a light on while another is on', async () => {
+    await renderRoom([...buildLitDimmers(1), buildLight('Spot', { brightness: 9 })]);
+
+    await fireSliderEvent('brightness', 'slidingComplete', 40);
+
+    expect(screen.getByText('1 of 2 lights on')).toBeOnTheScreen();
+  });
+
   test('a screen reader adjusts it by a tenth', async () => {
     const { fakes } = await renderRoom(buildLitDimmers(1));
 

@@ -9,6 +9,7 @@ import type { Control } from '@/domain/control/types';
 import { getAccessoryIds } from '@/domain/home/HomeIndex';
 import {
   convertMiredToKelvinStep,
+  getLitLights,
   getMeanSetting,
   type LightSetting,
 } from '@/domain/summary/lights';
@@ -38,7 +39,7 @@ export function useSharedLightSetting(
   setting: LightSetting,
   sendWrites: BulkLightWrites['sendWrites'],
 ): SharedLightSetting {
-  const { control } = useStores();
+  const { control, values: valueStore } = useStores();
   const [chosenValue, setChosenValue] = useState<number | null>(null);
   const { writes: chosenWrites } = getSettingWrites(lights, setting, chosenValue ?? 1);
   const isBlocked = useGateDecision(getAccessoryIds(useHomeIndex(), chosenWrites)) === 'blocked';
@@ -54,17 +55,30 @@ export function useSharedLightSetting(
     return setting === 'colorTemperature' ? convertMiredToKelvinStep(mean) : Math.round(mean);
   });
 
+  /** Also switches the lights on if all are off, since a brightness would have no visible effect. */
+  function getSliderWrites(sliderValue: number): BulkWrites {
+    const { writes, skippedControls } = getSettingWrites(lights, setting, sliderValue);
+    const targetLights = lights.filter((light) => !skippedControls.includes(light));
+    const needsPower =
+      setting === 'brightness' &&
+      sliderValue > 0 &&
+      getLitLights(targetLights, valueStore.live).length === 0;
+    const powerWrites = needsPower ? getLightWrites(targetLights, 'power', true).writes : [];
+    return { writes: [...writes, ...powerWrites], skippedControls };
+  }
+
   return {
     value,
     onChange(sliderValue) {
       // A blocked write opens the paywall, which waits for the end of the drag.
       if (isBlocked) return;
-      const { writes } = getSettingWrites(lights, setting, sliderValue);
-      void control.writeCharacteristics(writes, { isIntermediate: true });
+      void control.writeCharacteristics(getSliderWrites(sliderValue).writes, {
+        isIntermediate: true,
+      });
     },
     onCommit(sliderValue) {
       setChosenValue(sliderValue);
-      void sendWrites(getSettingWrites(lights, setting, sliderValue));
+      void sendWrites(getSliderWrites(sliderValue));
     },
   };
 }
