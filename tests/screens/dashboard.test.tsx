@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildHome, buildLight, buildLock, buildSensor } from '../../dev/builders';
 import { advanceTime, renderApp, type RenderAppOptions } from '../support/renderApp';
@@ -196,5 +197,44 @@ describe('favourites', () => {
     await pressByRole('button', 'Unpin Lamp');
 
     expect(screen.getByText('Pin accessories from Rooms')).toBeOnTheScreen();
+  });
+});
+
+test('the home picker takes the screen reader focus when it opens', async () => {
+  await renderDashboard();
+  jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+  await pressByRole('button', 'House');
+  await advanceTime(300);
+
+  const [[element, eventType]] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls;
+  expect([element.props.children, eventType]).toEqual(['Your homes', 'focus']);
+});
+
+describe('free plan', () => {
+  test('states the limit before an accessory is chosen', async () => {
+    await renderDashboard({ plan: null });
+
+    expect(screen.getByText('It will be the first one you control')).toBeOnTheScreen();
+  });
+
+  test('names the chosen accessory', async () => {
+    await renderDashboard({ plan: null, freeChoice: { accessoryId: 'lamp', daysAgo: 2 } });
+
+    expect(screen.getByText('You can control Lamp')).toBeOnTheScreen();
+  });
+
+  test('opens Settings', async () => {
+    const { getPathname } = await renderDashboard({ plan: null });
+
+    await pressByRole('button', /^Free plan/);
+
+    expect(getPathname()).toBe('/settings');
+  });
+
+  test('is not mentioned on a paid plan', async () => {
+    await renderDashboard();
+
+    expect(screen.queryByText(/^Free plan/)).toBeNull();
   });
 });

@@ -8,6 +8,8 @@ export const scenarios: Scenario[] = [
   { name: 'dashboard', devices: ['small', 'phone', 'tablet', 'tablet-portrait'] },
   { name: 'dashboard-alarm', fixture: 'unhealthy' },
   { name: 'dashboard-long-names', fixture: 'long-names' },
+  { name: 'dashboard-large-home', fixture: 'large-home' },
+  { name: 'dashboard-free-tier', fixture: 'free-tier-chosen' },
   { name: 'dashboard-no-favorites', fixture: 'all-kinds' },
   { name: 'dashboard-empty-home', fixture: 'empty-home' },
   {

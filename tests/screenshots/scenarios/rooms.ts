@@ -8,6 +8,8 @@ const openMenu = (page: Page) => page.getByRole('button', { name: 'Room options'
 
 export const scenarios: Scenario[] = [
   { name: 'rooms', path: '/rooms', devices: ['small', 'phone', 'tablet', 'tablet-portrait'] },
+  { name: 'rooms-large-home', fixture: 'large-home', path: '/rooms' },
+  { name: 'rooms-free-tier', fixture: 'free-tier', path: '/rooms' },
   { name: 'rooms-empty', fixture: 'empty-home', path: '/rooms' },
   { name: 'rooms-long-names', fixture: 'long-names', path: '/rooms' },
   { name: 'room-detail', path: LIVING_ROOM_PATH },

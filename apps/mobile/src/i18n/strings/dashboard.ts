@@ -27,12 +27,17 @@ export const dashboard = {
     leak: 'Water leak detected',
     security: 'Security alarm triggered',
   },
+  freePlan: {
+    title: 'Free plan: one accessory',
+    notChosen: 'It will be the first one you control',
+    chosen: 'You can control {{name}}',
+  },
   favorites: {
     title: 'Favourites',
     edit: 'Edit favourites',
     editHint: 'Drag a handle to reorder, or tap a favourite for more options.',
     emptyTitle: 'Pin accessories from Rooms',
-    emptyMessage: 'The ones you use most will wait here, one tap away.',
+    emptyMessage: 'Tap the three dots on an accessory, then the star, to keep it here.',
     emptyHomeMessage: 'This home has no accessories yet. Add one in Rooms, then pin it here.',
     emptyAction: 'Go to Rooms',
     reorder: 'Reorder {{name}}',

@@ -16,6 +16,7 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { splitIntoRows, TileRow, useTileColumnCount } from '@/ui/TileGrid';
 
 import { AlarmCards } from '../AlarmCards';
+import { FreePlanRow } from '../FreePlanRow';
 import { HomePickerSheet } from '../HomePickerSheet';
 import { SummaryCard } from '../SummaryCard';
 import { styles } from './HomeOverview.styles';
@@ -55,6 +56,7 @@ export function HomeOverview({ home, favoriteControls, onEdit }: HomeOverviewPro
     <View onLayout={onLayout} style={styles.header}>
       <AlarmCards home={home} />
       {hasAccessories && <SummaryCard key={home.id} home={home} />}
+      {home.accessories.length > 1 && <FreePlanRow />}
       {favoriteControls.length > 0 && (
         <SectionHeader
           title={t('dashboard.favorites.title')}

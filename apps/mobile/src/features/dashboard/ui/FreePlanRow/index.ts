@@ -1,0 +1,1 @@
+export { FreePlanRow } from './FreePlanRow';
