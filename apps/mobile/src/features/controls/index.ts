@@ -10,6 +10,7 @@ export {
   formatSensorValue,
   SENSOR_PRESENTATIONS,
 } from './lib/sensorPresentations';
+export { useControlWriter } from './lib/useControlWriter';
 export { useTapHandlers } from './lib/useTapHandlers';
 export { AccessoryRow } from './ui/AccessoryRow';
 export { ControlHero, ControlSettings, TargetEditor } from './ui/ControlPanel';

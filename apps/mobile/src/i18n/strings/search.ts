@@ -11,8 +11,6 @@ export const search = {
   accessories: 'Accessories',
   rooms: 'Rooms',
   scenes: 'Scenes',
-  accessoryCount_one: '1 accessory',
-  accessoryCount_other: '{{count}} accessories',
   promptTitle: 'Find anything in {{homeName}}',
   promptMessage: 'Type a name, a room or a kind of accessory, or choose a filter.',
   noResultsTitle: 'Nothing found',

@@ -6,6 +6,7 @@ import { getToggleWrite } from '@/domain/control/controlRules';
 import type { Control } from '@/domain/control/types';
 import type { HealthIssue } from '@/domain/health/types';
 import type { Accessory, Automation } from '@/domain/home/types';
+import { useControlWriter } from '@/features/controls';
 import { useStores } from '@/store/contexts';
 import type { ButtonAction } from '@/ui/Button';
 import { useToast } from '@/ui/Toast';
@@ -22,7 +23,8 @@ function openAutomation({ id: automationId }: Automation): void {
 /** The one action that `issue` offers. */
 export function useIssueAction(issue: HealthIssue): ButtonAction {
   const { t } = useTranslation();
-  const { home, reader, values, control: controlStore, notices } = useStores();
+  const { home, reader, values } = useStores();
+  const writeControl = useControlWriter();
   const showToast = useToast();
   const [isBusy, setIsBusy] = useState(false);
 
@@ -63,9 +65,7 @@ export function useIssueAction(issue: HealthIssue): ButtonAction {
 
   async function lockAgain(lock: Control): Promise<void> {
     const write = getToggleWrite(lock, false);
-    const { outcomes } = await controlStore.writeCharacteristics(write ? [write] : []);
-    const outcome = outcomes.find(({ status }) => status !== 'succeeded');
-    if (outcome) notices.postNotice({ type: 'writeFailed', outcome });
+    if (write) await writeControl([write]);
   }
 
   switch (issue.type) {

@@ -30,7 +30,7 @@ export function SearchResultRow({ row, columnCount }: SearchResultRowProps): Rea
         <ListRow
           variant="card"
           title={name}
-          subtitle={t('search.accessoryCount', { count })}
+          subtitle={t('rooms.accessoryCount', { count })}
           icon={getRoomIcon(name)}
           onPress={() =>
             router.push({ pathname: '/rooms/[roomId]', params: { roomId } }, { withAnchor: true })
