@@ -1,5 +1,4 @@
 import { findCharacteristicsOfType } from '@/domain/accessory/accessoryStatus';
-import { groupBy } from '@/domain/collection/groupBy';
 import type { Control } from '@/domain/control/types';
 import { CharacteristicType } from '@/domain/hap/characteristicTypes';
 import { LockState, SecurityState } from '@/domain/hap/enumValues';
@@ -8,8 +7,9 @@ import type { Accessory, Characteristic, Home } from '@/domain/home/types';
 import { isAlarmKind } from '@/domain/sensor/sensorKinds';
 import { readNumber, type HomeValueSource } from '@/domain/value/ValueSource';
 
+import { createResponseCheck } from './createResponseCheck';
 import { findAutomationIssues } from './findAutomationIssues';
-import type { AccessoryIssue, HealthIssue } from './types';
+import type { AccessoryIssue, HealthCheck, HealthIssue } from './types';
 
 /** Most urgent first. */
 const ISSUE_ORDER: HealthIssue['type'][] = [
@@ -25,12 +25,6 @@ const ISSUE_ORDER: HealthIssue['type'][] = [
   'automationConflict',
 ];
 
-/** One issue that a home can have. Built once per structure, and evaluated on each value event. */
-export interface HealthCheck {
-  issue: HealthIssue;
-  isFailing: (values: HomeValueSource) => boolean;
-}
-
 /** A check that fails while any of `characteristics` has `faultValue`. */
 function createValueCheck(
   issue: AccessoryIssue,
@@ -39,13 +33,10 @@ function createValueCheck(
 ): HealthCheck[] {
   const [firstCharacteristic] = characteristics;
   if (!firstCharacteristic) return [];
-  return [
-    {
-      issue: { ...issue, id: `${issue.type}:${firstCharacteristic.id}` },
-      isFailing: (values) =>
-        characteristics.some((item) => readNumber(values, item) === faultValue),
-    },
-  ];
+  const issues = [{ ...issue, id: `${issue.type}:${firstCharacteristic.id}` }];
+  const check: HealthCheck = (values) =>
+    characteristics.some((item) => readNumber(values, item) === faultValue) ? issues : [];
+  return [check];
 }
 
 function createControlChecks(accessory: Accessory, control: Control): HealthCheck[] {
@@ -80,64 +71,21 @@ function createAccessoryChecks(index: HomeIndex, accessory: Accessory): HealthCh
   ];
 }
 
-function createNoResponseCheck(
-  accessory: Accessory,
-  isCoveredByBridge?: HealthCheck['isFailing'],
-): HealthCheck {
-  return {
-    issue: { id: `noResponse:${accessory.id}`, type: 'noResponse', accessory },
-    isFailing: (values) => !values.isResponding(accessory.id) && !isCoveredByBridge?.(values),
-  };
-}
-
-function createBridgeChecks(
-  index: HomeIndex,
-  bridge: Accessory,
-  bridgedAccessories: Accessory[],
-): HealthCheck[] {
-  // Only an accessory with a control is read, so only its lack of response is evidence.
-  const isObserved = ({ id }: Accessory): boolean => index.controlsByAccessoryId.has(id);
-  const observed = bridgedAccessories.filter(isObserved);
-  // One unresponsive accessory does not implicate a bridge that responds.
-  const required = observed.length > 1 && !isObserved(bridge) ? observed : [...observed, bridge];
-  const members = isObserved(bridge) ? [bridge, ...bridgedAccessories] : bridgedAccessories;
-  const isBridgeDown = (values: HomeValueSource): boolean =>
-    required.every(({ id }) => !values.isResponding(id));
-  const id = `bridgeDown:${bridge.id}`;
+export function createHealthChecks(index: HomeIndex, home: Home): HealthCheck[] {
+  const automationIssues = findAutomationIssues(index, home);
   return [
-    {
-      issue: { id, type: 'bridgeDown', accessory: bridge, bridgedAccessories },
-      isFailing: isBridgeDown,
-    },
-    ...members.map((accessory) => createNoResponseCheck(accessory, isBridgeDown)),
+    ...home.accessories.flatMap((accessory) => createAccessoryChecks(index, accessory)),
+    createResponseCheck(index, home),
+    () => automationIssues,
   ];
 }
 
-function createResponseChecks(index: HomeIndex, home: Home): HealthCheck[] {
-  const accessoriesByBridgeId = groupBy(home.accessories, ({ bridgeId }) => bridgeId);
-  return home.accessories
-    .filter(({ bridgeId }) => !index.accessoriesById.has(bridgeId ?? ''))
-    .flatMap((accessory) => {
-      const bridgedAccessories = accessoriesByBridgeId.get(accessory.id);
-      return bridgedAccessories
-        ? createBridgeChecks(index, accessory, bridgedAccessories)
-        : [createNoResponseCheck(accessory)];
-    });
-}
-
-/** Every check of `home`, most urgent first. */
-export function createHealthChecks(index: HomeIndex, home: Home): HealthCheck[] {
-  const getRank = ({ issue }: HealthCheck): number => ISSUE_ORDER.indexOf(issue.type);
-  return [
-    ...home.accessories.flatMap((accessory) => createAccessoryChecks(index, accessory)),
-    ...createResponseChecks(index, home),
-    ...findAutomationIssues(index, home).map((issue) => ({ issue, isFailing: () => true })),
-  ].sort((first, second) => getRank(first) - getRank(second));
-}
-
-/** Each issue keeps its identity between calls, so that results can be compared shallowly. */
+/** Most urgent first. */
 export function findHealthIssues(checks: HealthCheck[], values: HomeValueSource): HealthIssue[] {
-  return checks.filter((check) => check.isFailing(values)).map((check) => check.issue);
+  const getRank = ({ type }: HealthIssue): number => ISSUE_ORDER.indexOf(type);
+  return checks
+    .flatMap((check) => check(values))
+    .sort((first, second) => getRank(first) - getRank(second));
 }
 
 /** Whether the issue concerns safety or security, and cannot wait. */

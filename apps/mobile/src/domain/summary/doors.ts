@@ -10,23 +10,25 @@ export interface DoorSummary {
   areAllLocked: boolean;
 }
 
+/** Leaves out an accessory that does not respond, since its values can be stale. */
 export function summarizeDoors(
   locks: Control[],
   garageDoors: Control[],
   values: HomeValueSource,
 ): DoorSummary {
-  const getStates = (controls: Control[]) =>
-    controls
-      .filter((control) => values.isResponding(control.accessoryId))
-      .map((control) => getControlState(control, values));
-  const lockStates = getStates(locks);
-  const countLocks = (...statuses: string[]): number =>
-    lockStates.filter(({ status }) => statuses.includes(status)).length;
-
-  return {
-    jammedLockCount: countLocks('jammed'),
-    unlockedLockCount: countLocks('unlocked', 'unlocking'),
-    openGarageDoorCount: getStates(garageDoors).filter(({ isActive }) => isActive).length,
-    areAllLocked: locks.length > 0 && countLocks('locked') === locks.length,
-  };
+  let lockedCount = 0;
+  let jammedLockCount = 0;
+  let unlockedLockCount = 0;
+  for (const lock of locks) {
+    if (!values.isResponding(lock.accessoryId)) continue;
+    const { status } = getControlState(lock, values);
+    if (status === 'locked') lockedCount += 1;
+    else if (status === 'jammed') jammedLockCount += 1;
+    else if (status === 'unlocked' || status === 'unlocking') unlockedLockCount += 1;
+  }
+  const openGarageDoorCount = garageDoors.filter(
+    (door) => values.isResponding(door.accessoryId) && getControlState(door, values).isActive,
+  ).length;
+  const areAllLocked = locks.length > 0 && lockedCount === locks.length;
+  return { jammedLockCount, unlockedLockCount, openGarageDoorCount, areAllLocked };
 }
