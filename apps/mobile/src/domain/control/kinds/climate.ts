@@ -48,9 +48,7 @@ export function getSetpointRoles(control: Control, values: ValueSource): Role[] 
 
 function getState(control: Control, values: ValueSource): ControlState {
   const mode = readClimateMode(control, values);
-  const { power } = control.characteristics;
-  const isPowerUnknown = power !== undefined && readBoolean(values, power) === null;
-  if (mode === null || isPowerUnknown) return { status: 'unknown', isActive: false };
+  if (mode === null) return { status: 'unknown', isActive: false };
   const [level, upperLevel] = getSetpointRoles(control, values).map((role) =>
     readNumber(values, control.characteristics[role]),
   );
