@@ -6,7 +6,7 @@ import { isValueMatch } from '@/domain/value/isValueMatch';
 import { createTimerMap } from '@/store/async/createTimerMap';
 
 /** A blind that has reported progress, and then nothing for this long, has stopped. */
-const PROGRESS_TIMEOUT_MS = 6_000;
+const PROGRESS_TIMEOUT_MS = 10_000;
 
 /**
  * Tracks which motors and bolts are moving. The difference between a target and a current value

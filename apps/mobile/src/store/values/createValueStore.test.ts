@@ -59,11 +59,19 @@ describe('travel', () => {
     expect(app.getState('blind.windowCovering').status).toBe('opening');
   });
 
+  it('shows a slow blind as opening between two reports of its progress', async () => {
+    await writeValue(TARGET_POSITION, 90);
+    gateway.stopTravel();
+    gateway.setValue(POSITION, 60);
+    await advanceTime(7_000);
+    expect(app.getState('blind.windowCovering').status).toBe('opening');
+  });
+
   it.each([2, 20])('settles on %i percent when a closing blind stops there', async (position) => {
     await writeValue(TARGET_POSITION, 0);
     gateway.stopTravel();
     gateway.setValue(POSITION, position);
-    await advanceTime(7_000);
+    await advanceTime(10_000);
     expect(app.getState('blind.windowCovering')).toMatchObject({ status: 'open', level: position });
   });
 
