@@ -22,7 +22,7 @@ export interface HomeStructureState {
 export interface HomeStructureStore {
   state: StoreApi<HomeStructureState>;
   getIndex: () => HomeIndex;
-  subscribeToIndex: (listener: (index: HomeIndex) => void) => Unsubscribe;
+  subscribeToIndex: (listener: (index: HomeIndex, previousIndex: HomeIndex) => void) => Unsubscribe;
   /** Shows the system prompt, then loads the homes. */
   requestAccess: () => Promise<void>;
   /** Checks the authorization and loads the homes. Call it after each edit. Never rejects. */
@@ -75,7 +75,7 @@ export function createHomeStructureStore(
     getIndex: () => state.getState().index,
     subscribeToIndex: (listener) =>
       state.subscribe(({ index }, previous) => {
-        if (index !== previous.index) listener(index);
+        if (index !== previous.index) listener(index, previous.index);
       }),
     requestAccess: () => loadHomes(homeGateway.requestAuthorization()).catch(reportFailure),
     reloadHomes,

@@ -152,9 +152,7 @@ export function createValueReader(
     },
     start: () =>
       combineSubscriptions(
-        home.state.subscribe(({ index }, previous) => {
-          if (index !== previous.index) queueNewCharacteristics(index, previous.index);
-        }),
+        home.subscribeToIndex(queueNewCharacteristics),
         values.subscribeToRecoveries((accessoryId) => {
           if (outdatedAccessoryIds.has(accessoryId)) queueRefresh([accessoryId]);
         }),

@@ -178,9 +178,7 @@ export function createValueStore(
     },
     start: () =>
       combineSubscriptions(
-        home.state.subscribe(({ index }, previous) => {
-          if (index !== previous.index) applySnapshot(index, previous.index);
-        }),
+        home.subscribeToIndex(applySnapshot),
         homeGateway.subscribe((event) => {
           if (event.type === 'valueChanged') {
             const { characteristicId, value } = event;
