@@ -4,6 +4,7 @@ export interface TimePickerProps {
   /** "HH:mm", 24-hour. */
   time: string;
   accessibilityLabel: string;
+  accentColor: string;
   onChange: (time: string) => void;
 }
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getEffectiveActions } from '@/domain/automation/automationRules';
 import { TargetList } from '@/features/targets';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useHomeIndex } from '@/store/hooks';
 import { IconButton } from '@/ui/IconButton';
 import { NoticeBanner } from '@/ui/NoticeBanner';
 import { ScrollScreen } from '@/ui/Screen';
 
 import { useAutomationDescriber } from '../../lib/useAutomationDescriber';
-import { useCurrentMinute } from '../../lib/useCurrentMinute';
 import { AutomationCard } from '../AutomationCard';
 import { DeleteAutomationRow } from '../DeleteAutomationRow';
 import { MissingAutomationScreen } from '../MissingAutomationScreen';

@@ -1,9 +1,14 @@
 import { createStylesHook, radius, sizes, spacing } from '@/theme';
 
 export const useAutomationEditorStyles = createStylesHook(({ colors }) => ({
-  timeCard: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
-  // The outset makes room for seven full touch targets on a 393 pt phone.
-  week: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm - 1 },
+  timeCard: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  // The outset cancels the padding of the outer targets.
+  week: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
   dayTarget: { minHeight: sizes.touchTarget, padding: spacing.xs },
   inlineDayTarget: { flex: 1 },
   wrappedDayTarget: { width: '25%' },

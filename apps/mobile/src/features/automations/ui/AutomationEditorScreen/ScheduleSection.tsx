@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schedule } from '@/domain/home/types';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useDependencies } from '@/store/contexts';
+import { useAppTheme } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { SegmentedChips } from '@/ui/SegmentedChips';
@@ -10,7 +12,6 @@ import { SegmentedChips } from '@/ui/SegmentedChips';
 import { formatNextRun } from '../../lib/formatSchedule';
 import type { AutomationFields } from '../../lib/useAutomationForm';
 import { useClockFormat } from '../../lib/useClockFormat';
-import { useCurrentMinute } from '../../lib/useCurrentMinute';
 import { useAutomationEditorStyles } from './AutomationEditorScreen.styles';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -31,6 +32,7 @@ export function ScheduleSection({
   const { t } = useTranslation();
   const { TimePicker } = useDependencies();
   const styles = useAutomationEditorStyles();
+  const { colors } = useAppTheme();
   const clock = useClockFormat();
   const now = useCurrentMinute();
 
@@ -43,6 +45,7 @@ export function ScheduleSection({
         <TimePicker
           time={fields.time}
           accessibilityLabel={t('automations.editor.time')}
+          accentColor={colors.accent.solid}
           onChange={(time) => onChange({ time })}
         />
       </Card>

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { toggleDay } from '@/domain/automation/schedule';
 import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { sizes } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Touchable } from '@/ui/Touchable';
 
@@ -18,6 +17,8 @@ interface WeekdayPickerProps {
   onChange: (days: number[]) => void;
 }
 
+const MIN_TARGET_WIDTH = 44;
+
 /** The week in one row, or in two where seven touch targets do not fit. */
 export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
   const { weekOrder } = useClockFormat();
   const { isLargeText } = useWindowLayout();
   const { width, onLayout } = useContainerWidth();
-  const isWrapped = isLargeText || (width > 0 && width < weekOrder.length * sizes.touchTarget);
+  const isWrapped = isLargeText || (width > 0 && width < weekOrder.length * MIN_TARGET_WIDTH);
 
   return (
     <View

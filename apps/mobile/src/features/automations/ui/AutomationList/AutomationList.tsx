@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 
 import { getHubProblem, sortAutomations } from '@/domain/automation/automationRules';
 import type { Home } from '@/domain/home/types';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme';
@@ -11,7 +12,6 @@ import { AppText } from '@/ui/AppText';
 import { useScreenContentStyle } from '@/ui/Screen';
 
 import { useAutomationDescriber } from '../../lib/useAutomationDescriber';
-import { useCurrentMinute } from '../../lib/useCurrentMinute';
 import { AutomationCard } from '../AutomationCard';
 import { HubNotice } from '../HubNotice';
 

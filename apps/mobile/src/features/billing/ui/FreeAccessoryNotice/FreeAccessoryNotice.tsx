@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDaysUntilFreeChange } from '@/domain/entitlement/entitlement';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useStores } from '@/store/contexts';
 import { useRecordValue } from '@/store/hooks';
 import { NoticeBanner } from '@/ui/NoticeBanner';
@@ -13,9 +14,10 @@ export function FreeAccessoryNotice(): ReactElement {
   const { t } = useTranslation();
   const entitlement = useRecordValue(useStores().entitlement.record);
   const freeAccessory = useFreeAccessory();
+  const now = useCurrentMinute();
   if (!freeAccessory) return <NoticeBanner message={t('billing.freeAccessory.firstChoice')} />;
 
-  const remainingDayCount = getDaysUntilFreeChange(entitlement, new Date());
+  const remainingDayCount = getDaysUntilFreeChange(entitlement, now);
   const message =
     remainingDayCount > 0
       ? t('billing.freeAccessory.changeLocked', { count: remainingDayCount })

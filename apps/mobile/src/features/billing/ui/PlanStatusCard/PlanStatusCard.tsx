@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Entitlement } from '@/domain/entitlement/entitlement';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -15,6 +16,7 @@ import { styles } from './PlanStatusCard.styles';
 export function PlanStatusCard({ entitlement }: { entitlement: Entitlement }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const now = useCurrentMinute();
   const isPro = entitlement.tier === 'pro';
 
   return (
@@ -26,7 +28,7 @@ export function PlanStatusCard({ entitlement }: { entitlement: Entitlement }): R
             {t(isPro ? 'billing.status.proTitle' : 'billing.status.freeTitle')}
           </AppText>
           <AppText variant="caption" tone="secondary">
-            {formatPlanStatus(entitlement, new Date(), t)}
+            {formatPlanStatus(entitlement, now, t)}
           </AppText>
         </View>
       </View>
