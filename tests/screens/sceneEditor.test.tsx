@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   buildAutomation,
@@ -7,7 +8,13 @@ import {
   buildScene,
   buildThermostat,
 } from '../../dev/builders';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '../support/renderApp';
+import { waitForDuration } from '../../dev/fakes/waitForDuration';
+import {
+  advanceTime,
+  renderApp,
+  type RenderAppOptions,
+  type RenderedApp,
+} from '../support/renderApp';
 import { pressByRole } from '../support/screenActions';
 
 function renderEditor(url: string, options: RenderAppOptions = {}): Promise<RenderedApp> {
@@ -97,6 +104,38 @@ it('keeps the draft after a failed save', async () => {
   await pressByRole('button', 'Save scene');
   expect(screen.getByText(/Your home is busy/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Late');
+});
+
+it('says so when a failed save could not be reversed', async () => {
+  const { fakes } = await renderEditor('/scenes/new?roomId=study');
+  fakes.homeGateway.failCall('anyEdit', { callNumber: 3, isPersistent: true });
+  await pressByRole('button', 'Save scene');
+  expect(screen.getByText(/Only part of this was saved/)).toBeOnTheScreen();
+});
+
+describe('a save that ends while another tab is open', () => {
+  async function saveAndOpenRooms(): Promise<RenderedApp> {
+    const app = await renderEditor('/scenes/new?roomId=study');
+    const { homeGateway } = app.fakes;
+    const { createScene } = homeGateway;
+    jest
+      .spyOn(homeGateway, 'createScene')
+      .mockImplementation((...args) => waitForDuration(2_000).then(() => createScene(...args)));
+    await pressByRole('button', 'Save scene');
+    act(() => router.navigate('/rooms'));
+    await advanceTime(5_000);
+    return app;
+  }
+
+  it('leaves that tab open', async () => {
+    expect((await saveAndOpenRooms()).getPathname()).toBe('/rooms');
+  });
+
+  it('closes the editor on the return to its tab', async () => {
+    const { getPathname } = await saveAndOpenRooms();
+    await pressByRole('tab', /^Scenes/);
+    expect(getPathname()).toBe('/scenes');
+  });
 });
 
 it('asks before discarding changes', async () => {

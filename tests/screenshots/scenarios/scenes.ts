@@ -27,6 +27,19 @@ export const scenarios: Scenario[] = [
       await page.getByText('Night: 6 of 8 done').waitFor();
     },
   },
+  {
+    name: 'scene-result-garage-moving',
+    path: '/scenes',
+    steps: async (page) => {
+      await page.evaluate(() => {
+        fakes.homeGateway.setValue('garage-door.garageDoorOpener.currentDoorState', 0);
+        fakes.homeGateway.setFault('pendant', { kind: 'unreachable' });
+        fakes.homeGateway.travelTimeScale = 5;
+      });
+      await page.getByTestId('scene-leaving').click();
+      await page.getByText('Has not finished moving').waitFor({ timeout: 15_000 });
+    },
+  },
   { name: 'scene-detail', path: '/scenes/night' },
   { name: 'scene-detail-member', path: '/scenes/dinner', fixture: 'member' },
   { name: 'scene-detail-free-tier', path: '/scenes/night', fixture: 'free-tier-chosen' },
@@ -50,6 +63,16 @@ export const scenarios: Scenario[] = [
     name: 'scene-editor-error',
     path: '/scenes/new',
     steps: (page) => pressButton(page, 'Save scene'),
+  },
+  {
+    name: 'scene-editor-partly-saved',
+    path: '/scenes/new?roomId=living-room',
+    steps: async (page) => {
+      await page.evaluate(() =>
+        fakes.homeGateway.failCall('anyEdit', { callNumber: 3, isPersistent: true }),
+      );
+      await pressButton(page, 'Save scene');
+    },
   },
   { name: 'scene-editor-icons', path: '/scenes/new', steps: (page) => pressButton(page, /^Icon/) },
   {

@@ -1,6 +1,8 @@
 import type { MechanicalFault } from './sceneTargets';
 
-export type SceneOutcomeStatus = 'reached' | 'notReached' | 'noResponse' | MechanicalFault;
+/** `moving` means that the target was accepted, and the accessory has neither arrived nor failed. */
+export type SceneOutcomeStatus =
+  'reached' | 'moving' | 'notReached' | 'noResponse' | MechanicalFault;
 
 export interface SceneOutcome {
   accessoryId: string;
@@ -16,17 +18,21 @@ export interface SceneReport {
   hasUnverifiedFailure: boolean;
 }
 
-export function getFailedOutcomes({ outcomes }: SceneReport): SceneOutcome[] {
-  return outcomes.filter(({ status }) => status !== 'reached');
+export function isFailedOutcome({ status }: SceneOutcome): boolean {
+  return status !== 'reached' && status !== 'moving';
 }
 
-export function isReportSuccessful(report: SceneReport): boolean {
-  return !report.hasUnverifiedFailure && getFailedOutcomes(report).length === 0;
+export function isReportSuccessful({ outcomes, hasUnverifiedFailure }: SceneReport): boolean {
+  return !hasUnverifiedFailure && outcomes.every(({ status }) => status === 'reached');
 }
 
-export function mergeRetryOutcomes(report: SceneReport, retried: SceneOutcome[]): SceneReport {
-  const outcomes = report.outcomes.map(
-    (outcome) => retried.find(({ accessoryId }) => accessoryId === outcome.accessoryId) ?? outcome,
+/** Replaces each of `outcomes` for which `newOutcomes` has the same accessory. */
+export function mergeSceneOutcomes(
+  outcomes: SceneOutcome[],
+  newOutcomes: SceneOutcome[],
+): SceneOutcome[] {
+  return outcomes.map(
+    (outcome) =>
+      newOutcomes.find(({ accessoryId }) => accessoryId === outcome.accessoryId) ?? outcome,
   );
-  return { ...report, outcomes };
 }

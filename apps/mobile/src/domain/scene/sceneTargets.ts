@@ -17,6 +17,8 @@ export interface SceneTarget {
   control: Control | null;
   characteristic: Characteristic;
   value: TargetValue;
+  /** The characteristic that reports the physical state. Null if the target cannot be read. */
+  stateCharacteristicId: string | null;
 }
 
 export type MechanicalFault = 'jammed' | 'obstructed';
@@ -30,6 +32,15 @@ export function isTravelTarget({ control, characteristic }: SceneTarget): boolea
   return control?.characteristics.target?.id === characteristic.id;
 }
 
+function findStateCharacteristicId(
+  control: Control | null,
+  characteristic: Characteristic,
+): string | null {
+  if (!isReadable(characteristic)) return null;
+  const { current, target } = control?.characteristics ?? {};
+  return current && target?.id === characteristic.id ? current.id : characteristic.id;
+}
+
 /**
  * The targets that decide whether a scene has taken effect. Other apps store a brightness or a
  * speed beside "off", which an accessory that is off does not report back, so those are omitted.
@@ -40,7 +51,8 @@ export function resolveSceneTargets(index: HomeIndex, actions: SceneAction[]): S
     if (!location) return [];
     const { accessoryId, characteristic, service } = location;
     const control = index.controlsByServiceId.get(service.id) ?? null;
-    return [{ accessoryId, control, characteristic, value }];
+    const stateCharacteristicId = findStateCharacteristicId(control, characteristic);
+    return [{ accessoryId, control, characteristic, value, stateCharacteristicId }];
   });
   const switchedOffControls = new Set(
     targets
@@ -66,9 +78,10 @@ export function isTargetAccepted(target: SceneTarget, values: ValueSource): bool
 
 /** Unlike `isTargetAccepted`, this compares the physical state of a motor or a bolt. */
 export function isTargetHeld(target: SceneTarget, values: ValueSource): boolean {
-  const current = isTravelTarget(target) ? target.control?.characteristics.current : undefined;
-  const { id } = current ?? target.characteristic;
-  return isValueMatch(target.characteristic, values.getValue(id), target.value);
+  if (target.stateCharacteristicId === null) return false;
+  const value = values.getValue(target.stateCharacteristicId);
+  // This runs for every target after each value event, so an equal value skips the tolerances.
+  return value === target.value || isValueMatch(target.characteristic, value, target.value);
 }
 
 export function getMechanicalFault(
@@ -88,7 +101,7 @@ export function isSceneActive(
   targets: SceneTarget[],
   values: ValueSource & { isResponding(accessoryId: string): boolean },
 ): boolean {
-  const isVerifiable = (target: SceneTarget): boolean => isReadable(target.characteristic);
+  const isVerifiable = (target: SceneTarget): boolean => target.stateCharacteristicId !== null;
   return (
     targets.some(isVerifiable) &&
     targets.every(

@@ -87,7 +87,6 @@ export const automations = {
     runScene: 'Run a scene',
     setAccessories: 'Set accessories',
     chooseScene: 'Choose a scene',
-
     noScene: 'Choose the scene to run.',
     noTargets: 'Add at least one accessory.',
     save: 'Save automation',

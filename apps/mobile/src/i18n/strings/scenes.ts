@@ -25,6 +25,8 @@ export const scenes = {
   },
   readOnly: 'You can run scenes. Only someone who manages this home can change them.',
   needsPro: 'The free plan controls one accessory. Running this scene needs Pro.',
+  partlySaved:
+    'Only part of this was saved, and it could not be undone. Save again, then check the list.',
   upgrade: 'Upgrade',
   detail: {
     edit: 'Edit scene',
@@ -101,6 +103,7 @@ export const scenes = {
     success: '{{name}} is set',
     title: '{{name}}: {{reachedCount}} of {{totalCount}} done',
     unverifiedTitle: '{{name}} did not finish',
+    interrupted: '{{name}} was sent. Porchlight was closed before it could check the result.',
     failures_one: 'One accessory did not reach its setting.',
     failures_other: '{{count}} accessories did not reach their settings.',
     unverified: 'Actions added in another app cannot be checked, and may not have run.',
@@ -110,6 +113,7 @@ export const scenes = {
     retry_other: 'Try these {{count}} again',
     statuses: {
       reached: 'Done',
+      moving: 'Has not finished moving',
       notReached: 'Did not reach its setting',
       noResponse: 'No response',
       jammed: 'Jammed',

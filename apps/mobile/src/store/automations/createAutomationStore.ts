@@ -25,7 +25,8 @@ import type { CoreStores } from '@/store/createCoreStores';
 import type { EditResult } from '@/store/home/createHomeEditStore';
 import type { StoredRecord } from '@/store/persistence/createStoredRecord';
 import { applyAutomationEdit, type AuthorizedEditResult } from '@/store/scenes/authorizeActions';
-import { runTransaction } from '@/store/scenes/runTransaction';
+import { createTransactionRunner } from '@/store/scenes/createTransactionRunner';
+import type { TransactionResult } from '@/store/scenes/runTransaction';
 import { mergeDraftActions, type StepContext } from '@/store/scenes/sceneSteps';
 
 import { createAutomation, updateAutomation, type SavedIds } from './automationSteps';
@@ -36,7 +37,7 @@ interface AutomationDraft extends AutomationSettings {
   automationId: string | null;
 }
 
-/** No command rejects, and a failed one leaves the home as it was. */
+/** No command rejects, and a failed one reverses its steps. */
 export interface AutomationStore {
   record: StoredRecord<AutomationMeta[]>;
   /** The value is the automation's id. A new one is enabled, and an existing one keeps its state. */
@@ -72,6 +73,7 @@ export function createAutomationStore(
   stores: CoreStores,
 ): AutomationStore {
   const { getIndex, reloadHomes, subscribeToIndex } = stores.home;
+  const runTransaction = createTransactionRunner(reloadHomes);
   const record = stores.records.createRecord<AutomationMeta[]>({
     key: 'automationMeta',
     version: 1,
@@ -101,7 +103,7 @@ export function createAutomationStore(
     action: AutomationAction,
     previousBackingScene: Scene | undefined,
     applySteps: (context: StepContext) => Promise<SavedIds>,
-  ): Promise<EditResult<string>> {
+  ): Promise<TransactionResult<string>> {
     const result = await runTransaction((applyStep) =>
       applySteps({ homeGateway, index: getIndex(), applyStep }),
     );

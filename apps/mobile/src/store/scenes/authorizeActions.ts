@@ -6,11 +6,13 @@ import type {
   WriteAuthorization,
 } from '@/store/control/createWriteAuthorizer';
 import type { CoreStores } from '@/store/createCoreStores';
-import type { EditError, EditResult } from '@/store/home/createHomeEditStore';
+import type { EditError } from '@/store/home/createHomeEditStore';
+
+import type { TransactionResult } from './runTransaction';
 
 /** `blocked` (the paywall is showing) and `declined` need no error message. */
 export type AuthorizedEditResult<Value = void> =
-  EditResult<Value> | { isSaved: false; reason: 'blocked' | 'declined' };
+  TransactionResult<Value> | { isSaved: false; reason: 'blocked' | 'declined' };
 
 export function getReportableError(result: AuthorizedEditResult<unknown>): EditError | null {
   if (result.isSaved || result.reason === 'blocked' || result.reason === 'declined') return null;
@@ -34,7 +36,7 @@ export async function authorizeActions(
 export async function applyAutomationEdit<Value>(
   stores: CoreStores,
   actionSet: ActionSet,
-  applyEdit: () => Promise<EditResult<Value>>,
+  applyEdit: () => Promise<TransactionResult<Value>>,
 ): Promise<AuthorizedEditResult<Value>> {
   const authorization = await authorizeActions(stores, actionSet, { type: 'automation' });
   if (authorization.status !== 'granted') return { isSaved: false, reason: authorization.status };

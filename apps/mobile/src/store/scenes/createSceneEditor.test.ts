@@ -124,8 +124,11 @@ describe('a failed save', () => {
     expect(getSavedScenes()).toEqual(savedScenes);
   });
 
-  it('can be repeated after an empty scene was left behind', async () => {
-    gateway.failCall('anyEdit', { callNumber: 2, isPersistent: true });
+  it.each([
+    ['an empty', 2],
+    ['an unfinished', 3],
+  ])('can be repeated after %s scene was left behind', async (_description, callNumber) => {
+    gateway.failCall('anyEdit', { callNumber, isPersistent: true });
     await saveScene(null, 'Film', newTargets);
     gateway.faults.clearCallFailures();
     await saveScene(null, 'Film', newTargets);

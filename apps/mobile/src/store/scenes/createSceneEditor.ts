@@ -13,7 +13,7 @@ import type { EditResult } from '@/store/home/createHomeEditStore';
 
 import { applyAutomationEdit, type AuthorizedEditResult } from './authorizeActions';
 import type { SceneMetaStore } from './createSceneMetaStore';
-import { runTransaction } from './runTransaction';
+import { createTransactionRunner } from './createTransactionRunner';
 import {
   createSceneWithActions,
   mergeDraftActions,
@@ -31,18 +31,11 @@ export interface SceneDraft {
   actions: SceneAction[];
 }
 
-/** No command rejects or moves an accessory, and a failed one leaves the home as it was. */
+/** No command rejects or moves an accessory, and a failed one reverses its steps. */
 export interface SceneEditor {
   /** The value is the scene's id. */
   saveScene: (draft: SceneDraft) => Promise<AuthorizedEditResult<string>>;
   deleteScene: (sceneId: string) => Promise<EditResult>;
-}
-
-/** An empty scene is not listed, so a new scene takes it over instead of colliding with its name. */
-function findReusableScene(home: Home, name: string): Scene | undefined {
-  return home.scenes.find(
-    (scene) => scene.origin === 'user' && isSceneEmpty(scene) && areNamesSimilar(scene.name, name),
-  );
 }
 
 /** The changes that let an enabled automation reach another accessory, or unlock, open or disarm. */
@@ -83,6 +76,20 @@ export function createSceneEditor(
   stores: CoreStores,
   meta: SceneMetaStore,
 ): SceneEditor {
+  const runTransaction = createTransactionRunner(stores.home.reloadHomes);
+  /** The name of the last new scene, if its save and then its deletion failed. */
+  let unfinishedName: string | null = null;
+
+  /** A new scene replaces an empty or unfinished one instead of colliding with its name. */
+  function findReusableScene(home: Home, name: string): Scene | undefined {
+    return home.scenes.find(
+      (scene) =>
+        scene.origin === 'user' &&
+        areNamesSimilar(scene.name, name) &&
+        (isSceneEmpty(scene) || scene.name === unfinishedName),
+    );
+  }
+
   return {
     async saveScene({ homeId, sceneId, folder, icon, ...draft }) {
       const index = stores.home.getIndex();
@@ -109,6 +116,8 @@ export function createSceneEditor(
             ? updateScene(context, scene, name, actions)
             : createSceneWithActions(context, homeId, name, actions);
         });
+        if (result.isSaved) unfinishedName = null;
+        else if (!scene && result.isPartlySaved) unfinishedName = name;
         await stores.home.reloadHomes();
         if (result.isSaved) await meta.updateSceneMeta(result.value, { folder, icon });
         return result;

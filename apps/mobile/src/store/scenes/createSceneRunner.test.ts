@@ -1,9 +1,10 @@
-import { LockState } from '@/domain/hap/enumValues';
+import { DoorState, LockState } from '@/domain/hap/enumValues';
 import type { Scene } from '@/domain/home/types';
 import type { SceneReport } from '@/domain/scene/sceneReport';
 import type { AppStores } from '@/store/createAppStores';
 
-import { buildBlind, buildLight, buildScene } from '../../../../../dev/builders';
+import { buildBlind, buildGarageDoor, buildLight, buildScene } from '../../../../../dev/builders';
+import type { FakeAppLifecycle } from '../../../../../dev/fakes/FakeAppLifecycle';
 import type { FakeHomeGateway } from '../../../../../dev/fakes/homeGateway/FakeHomeGateway';
 import type { AccessoryFault } from '../../../../../dev/fakes/homeGateway/FaultInjector';
 import {
@@ -20,6 +21,7 @@ import {
 
 let stores: AppStores;
 let gateway: FakeHomeGateway;
+let appLifecycle: FakeAppLifecycle;
 
 const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
 
@@ -33,7 +35,7 @@ async function startWithScene(
   ];
   const app = await startSceneStores({ scenes, ...options });
   ({ stores } = app);
-  gateway = app.fakes.homeGateway;
+  ({ homeGateway: gateway, appLifecycle } = app.fakes);
 }
 
 /** The value of `request` if it settles within `durationMs`, and otherwise undefined. */
@@ -69,6 +71,22 @@ describe('a scene run', () => {
     await startWithScene({ [LAMP]: true });
     await runNight();
     expect(stores.values.live.getValue(LAMP)).toBe(true);
+  });
+
+  it('updates the live values when the platform applies it after the timeout', async () => {
+    await startWithScene({ [LAMP]: true });
+    gateway.setFault('lamp', { kind: 'delay', delayMs: 12_000 });
+    await runNight(100);
+    gateway.setFault('lamp', null);
+    await advanceTime(12_000);
+    expect(stores.values.live.getValue(LAMP)).toBe(true);
+  });
+
+  it('reports no failure from a read-back that spanned the background', async () => {
+    await startWithScene({ [LAMP]: true });
+    gateway.setFault('lamp', { kind: 'hang' });
+    setTimeout(() => appLifecycle.moveToBackground(), 100);
+    expect(await runNight()).toEqual({ status: 'interrupted' });
   });
 
   it('counts hue 0 and brightness 49 as having reached 359 and 50', async () => {
@@ -191,6 +209,56 @@ describe('a scene run', () => {
   });
 });
 
+describe('a garage door that takes 20 s to close', () => {
+  const GARAGE = 'garage.garageDoorOpener.targetDoorState';
+
+  beforeEach(async () => {
+    const openState = { currentDoorState: DoorState.open, targetDoorState: DoorState.open };
+    const accessories = [buildGarageDoor('Garage', openState), buildLight('Lamp')];
+    await startWithScene({ [GARAGE]: DoorState.closed, [LAMP]: true }, { accessories });
+    gateway.travelTimeScale = 5;
+  });
+
+  it('is done once it has closed', async () => {
+    expect(getStatuses(await getRunReport(21_000)).garage).toBe('reached');
+  });
+
+  it('is listed when it is obstructed after the timeout', async () => {
+    gateway.setFault('garage', { kind: 'jam' });
+    expect(getStatuses(await getRunReport(21_000)).garage).toBe('obstructed');
+  });
+
+  it('fails if it never arrives', async () => {
+    setTimeout(() => gateway.stopTravel(), 1_000);
+    expect(getStatuses(await getRunReport(45_000)).garage).toBe('notReached');
+  });
+
+  it('does not delay the report of a dead accessory', async () => {
+    gateway.setFault('lamp', { kind: 'hang' });
+    expect(getStatuses(await getRunReport())).toEqual({ garage: 'moving', lamp: 'noResponse' });
+  });
+
+  describe('during a retry', () => {
+    let retriedReport: SceneReport;
+
+    beforeEach(async () => {
+      gateway.setFault('lamp', { kind: 'hang' });
+      const report = await getRunReport();
+      gateway.setFault('lamp', null);
+      gateway.recordedWrites.length = 0;
+      retriedReport = await settleWithin(stores.scenes.retryFailures(report), 11_000);
+    });
+
+    it('receives no second write', () => {
+      expect(gateway.recordedWrites).toEqual([{ characteristicId: LAMP, value: true }]);
+    });
+
+    it('is followed until it has closed', () => {
+      expect(getStatuses(retriedReport).garage).toBe('reached');
+    });
+  });
+});
+
 describe('a retry', () => {
   async function runAndRetry(
     accessoryId: string,
@@ -249,10 +317,28 @@ describe('on the free tier', () => {
     expect(stores.entitlement.record.getValue().freeAccessory?.id).toBe('lamp');
   });
 
-  it('gives the choice back when the accessory refuses the scene', async () => {
+  it.each(['refuse', 'unreachable'] as const)(
+    'gives the choice back after the fault "%s"',
+    async (kind) => {
+      await startWithScene({ [LAMP]: true }, { freeAccessoryId: null });
+      gateway.setFault('lamp', { kind });
+      await runNight();
+      expect(stores.entitlement.record.getValue().freeAccessory).toBeNull();
+    },
+  );
+
+  it('keeps the choice when the scene only times out', async () => {
     await startWithScene({ [LAMP]: true }, { freeAccessoryId: null });
-    gateway.setFault('lamp', { kind: 'refuse' });
+    gateway.setFault('lamp', { kind: 'hang' });
     await runNight();
-    expect(stores.entitlement.record.getValue().freeAccessory).toBeNull();
+    expect(stores.entitlement.record.getValue().freeAccessory?.id).toBe('lamp');
+  });
+
+  it('keeps the choice when the accessory accepts the scene and misses its target', async () => {
+    await startWithScene({ [LOCK]: LockState.secured }, { freeAccessoryId: null });
+    gateway.setValue('lock.lockMechanism.lockCurrentState', LockState.unsecured);
+    gateway.travelTimeScale = 60;
+    await runNight();
+    expect(stores.entitlement.record.getValue().freeAccessory?.id).toBe('lock');
   });
 });

@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { groupBy } from '@/domain/collection/groupBy';
 import type { Scene } from '@/domain/home/types';
 import {
-  getFailedOutcomes,
+  isFailedOutcome,
   isReportSuccessful,
-  mergeRetryOutcomes,
+  mergeSceneOutcomes,
   type SceneOutcome,
   type SceneReport,
 } from '@/domain/scene/sceneReport';
@@ -15,46 +14,61 @@ import {
   resolveSceneTargets,
   type SceneTarget,
 } from '@/domain/scene/sceneTargets';
-import type { AccessoryOutcome } from '@/domain/write/types';
+import { createErrorOutcome } from '@/domain/write/outcomes';
+import type { AccessoryOutcome, WriteOutcome } from '@/domain/write/types';
 import type { StoreDependencies } from '@/platform/AppDependencies';
 import { RESPONSE_TIMEOUT_MS, withTimeout } from '@/store/async/withTimeout';
 import type { CoreStores } from '@/store/createCoreStores';
 
 import { authorizeActions } from './authorizeActions';
-import { verifyAccessory, type RunProgress } from './verifyAccessory';
+import type { RunProgress } from './verifyAccessory';
+import { filterTargets, verifyTargets, waitForArrivals } from './verifyTargets';
 
 /** One dead accessory delays the platform's answer, so the read-back starts without it. */
 const ANSWER_TIMEOUT_MS = 2_000;
 /** The writes of a retry have been acknowledged, so this covers only the travel of a bolt. */
 const RETRY_READ_BACK_TIMEOUT_MS = 5_000;
 
+/** The status that each result of a retried write has before the read-back. */
+const RETRY_STATUSES = {
+  succeeded: 'moving',
+  skipped: 'notReached',
+  refused: 'notReached',
+  timedOut: 'noResponse',
+} as const;
+
 type SceneRunResult =
   | { status: 'completed'; report: SceneReport }
-  /** `superseded`: a later scene set some of the same accessories, and none of the rest failed. */
-  | { status: 'blocked' | 'declined' | 'notFound' | 'alreadyRunning' | 'superseded' };
+  | { status: 'blocked' | 'declined' | 'notFound' | 'alreadyRunning' }
+  /** A later scene set some of the same accessories, and none of the rest failed. */
+  | { status: 'superseded' }
+  /** The app left the foreground, which fails or suspends the read-back. */
+  | { status: 'interrupted' };
 
 export interface SceneRunner {
   /** The fraction of accessories with an outcome, by the id of each running scene. */
   runState: StoreApi<Record<string, number>>;
-  /** Runs the scene and reads it back, both within the one response timeout. Never rejects. */
+  /** Runs the scene and reads it back within one timeout, or until its garage door arrives. Never rejects. */
   runScene: (sceneId: string) => Promise<SceneRunResult>;
   /** Writes the targets of the failed accessories again, and resolves with the updated report. */
   retryFailures: (report: SceneReport) => Promise<SceneReport>;
 }
 
-/** An accessory that gave no answer or reported a fault can still have received its write. */
-function convertToWriteOutcome({ accessoryId, status }: SceneOutcome): AccessoryOutcome {
-  if (status === 'notReached') return { accessoryId, status: 'refused', reason: 'sceneFailed' };
-  return status === 'noResponse'
-    ? { accessoryId, status: 'timedOut', reason: 'unreachable' }
-    : { accessoryId, status: 'succeeded' };
+/** Only the platform's answer shows whether an accessory that missed its target got the write. */
+function convertToWriteOutcome(
+  { accessoryId, status }: SceneOutcome,
+  { answer }: RunProgress,
+): AccessoryOutcome {
+  if (status !== 'notReached' && status !== 'noResponse')
+    return { accessoryId, status: 'succeeded' };
+  return { accessoryId, ...(answer?.outcome ?? { status: 'timedOut', reason: 'timedOut' }) };
 }
 
 export function createSceneRunner(
-  { homeGateway }: StoreDependencies,
+  { homeGateway, appLifecycle }: StoreDependencies,
   stores: CoreStores,
 ): SceneRunner {
-  const { home, values, control } = stores;
+  const { home, values, reader, control } = stores;
   const runState = createStore<Record<string, number>>(() => ({}));
   /** For each characteristic, the scene that was last sent to it. */
   const latestSceneIds = new Map<string, string>();
@@ -64,44 +78,32 @@ export function createSceneRunner(
     return new Set(faultyTargets.map(({ accessoryId }) => accessoryId));
   }
 
-  function verifyTargets(
+  async function sendAndVerify(
+    scene: Scene,
     targets: SceneTarget[],
     run: RunProgress,
-    onProgress?: (fraction: number) => void,
-  ): Promise<SceneOutcome[]> {
-    const groups = [...groupBy(targets, ({ accessoryId }) => accessoryId)];
-    let finishedCount = 0;
-    return Promise.all(
-      groups.map(async ([accessoryId, accessoryTargets]) => {
-        const status = await verifyAccessory(stores, accessoryId, accessoryTargets, run);
-        finishedCount += 1;
-        onProgress?.(finishedCount / groups.length);
-        return { accessoryId, status };
-      }),
-    );
-  }
+  ): Promise<SceneReport> {
+    const request = homeGateway.runScene(scene.id);
+    const answerRequest = withTimeout(request)
+      .then((): WriteOutcome => ({ status: 'succeeded' }), createErrorOutcome)
+      .then((outcome) => {
+        run.answer = { time: Date.now(), outcome };
+      });
+    await withTimeout(answerRequest, ANSWER_TIMEOUT_MS).catch(() => undefined);
 
-  async function sendAndVerify(scene: Scene, targets: SceneTarget[]): Promise<SceneReport> {
-    const run: RunProgress = {
-      deadline: Date.now() + RESPONSE_TIMEOUT_MS,
-      answer: null,
-      faultyAccessoryIds: findFaultyAccessoryIds(targets),
-    };
-    const recordAnswer = (isSuccess: boolean): void => {
-      run.answer = { time: Date.now(), isSuccess };
-    };
-    const request = withTimeout(homeGateway.runScene(scene.id)).then(
-      () => recordAnswer(true),
-      () => recordAnswer(false),
-    );
-    await withTimeout(request, ANSWER_TIMEOUT_MS).catch(() => undefined);
-
-    const outcomes = await verifyTargets(targets, run, (fraction) =>
+    const firstOutcomes = await verifyTargets(stores, targets, run, (fraction) =>
       runState.setState({ [scene.id]: fraction }),
     );
+    if (!run.answer || run.answer.outcome.status === 'timedOut') {
+      // Writes can still be applied after the read-back, and the platform does not echo them.
+      const accessoryIds = firstOutcomes.map(({ accessoryId }) => accessoryId);
+      void Promise.allSettled([request]).then(() => reader.queueRefresh(accessoryIds));
+    }
+
+    const outcomes = await waitForArrivals(stores, targets, run, firstOutcomes);
     const hasUnverifiedActions = scene.unsupportedActionCount > 0 || targets.length === 0;
-    if (hasUnverifiedActions) await request;
-    const hasUnverifiedFailure = hasUnverifiedActions && !run.answer?.isSuccess;
+    if (hasUnverifiedActions) await answerRequest;
+    const hasUnverifiedFailure = hasUnverifiedActions && run.answer?.outcome.status !== 'succeeded';
     return { sceneId: scene.id, sceneName: scene.name, outcomes, hasUnverifiedFailure };
   }
 
@@ -132,36 +134,52 @@ export function createSceneRunner(
     const targets = resolveSceneTargets(home.getIndex(), scene.actions);
     targets.forEach(({ characteristic }) => latestSceneIds.set(characteristic.id, sceneId));
     runState.setState({ [sceneId]: 0 });
-    const report = await sendAndVerify(scene, targets);
+    const run: RunProgress = {
+      deadline: Date.now() + RESPONSE_TIMEOUT_MS,
+      answer: null,
+      faultyAccessoryIds: findFaultyAccessoryIds(targets),
+    };
+    let isInterrupted = false;
+    const unsubscribe = appLifecycle.subscribe((event) => {
+      if (event === 'backgrounded') isInterrupted = true;
+    });
+    const report = await sendAndVerify(scene, targets, run);
+    unsubscribe();
     runState.setState(({ [sceneId]: _fraction, ...otherRuns }) => otherRuns, true);
-    authorization.reportOutcomes(report.outcomes.map(convertToWriteOutcome));
+    authorization.reportOutcomes(
+      report.outcomes.map((outcome) => convertToWriteOutcome(outcome, run)),
+    );
+    if (isInterrupted && !isReportSuccessful(report)) return { status: 'interrupted' };
     return omitSupersededOutcomes(report, targets);
   }
 
   async function retryFailures(report: SceneReport): Promise<SceneReport> {
     const index = home.getIndex();
-    const failedIds = new Set(getFailedOutcomes(report).map(({ accessoryId }) => accessoryId));
     const actions = index.scenesById.get(report.sceneId)?.actions ?? [];
-    const targets = resolveSceneTargets(index, actions).filter(({ accessoryId }) =>
-      failedIds.has(accessoryId),
-    );
-    const faultyAccessoryIds = findFaultyAccessoryIds(targets);
-    const { outcomes } = await control.writeCharacteristics(targets.map(convertTargetToWrite));
+    const targets = resolveSceneTargets(index, actions);
+    const failedTargets = filterTargets(targets, report.outcomes.filter(isFailedOutcome));
+    const faultyAccessoryIds = findFaultyAccessoryIds(failedTargets);
+    const result = await control.writeCharacteristics(failedTargets.map(convertTargetToWrite));
+    if (result.status !== 'completed') return report;
 
-    const writeFailures = outcomes
-      .filter(({ status }) => status !== 'succeeded')
-      .map(({ accessoryId, status }): SceneOutcome => {
-        return { accessoryId, status: status === 'timedOut' ? 'noResponse' : 'notReached' };
-      });
-    const acknowledgedTargets = targets.filter(({ accessoryId }) =>
-      outcomes.some((other) => other.accessoryId === accessoryId && other.status === 'succeeded'),
-    );
-    const verifiedOutcomes = await verifyTargets(acknowledgedTargets, {
+    const writeOutcomes = result.outcomes.map(({ accessoryId, status }) => ({
+      accessoryId,
+      status: RETRY_STATUSES[status],
+    }));
+    const sentOutcomes = mergeSceneOutcomes(report.outcomes, writeOutcomes);
+    const run: RunProgress = {
       deadline: Date.now() + RETRY_READ_BACK_TIMEOUT_MS,
-      answer: { time: Date.now(), isSuccess: true },
+      answer: { time: Date.now(), outcome: { status: 'succeeded' } },
       faultyAccessoryIds,
-    });
-    return mergeRetryOutcomes(report, [...writeFailures, ...verifiedOutcomes]);
+    };
+    const unverifiedOutcomes = sentOutcomes.filter(({ status }) => status === 'moving');
+    const readOutcomes = await verifyTargets(
+      stores,
+      filterTargets(targets, unverifiedOutcomes),
+      run,
+    );
+    const outcomes = mergeSceneOutcomes(sentOutcomes, readOutcomes);
+    return { ...report, outcomes: await waitForArrivals(stores, targets, run, outcomes) };
   }
 
   return { runState, runScene, retryFailures };

@@ -1,6 +1,6 @@
 import { getHomeErrorReason } from '@/domain/home/HomeError';
 import { withTimeout } from '@/store/async/withTimeout';
-import type { EditResult } from '@/store/home/createHomeEditStore';
+import type { EditError } from '@/store/home/createHomeEditStore';
 
 /** Awaits one gateway edit. `rollBack` reverses it if the transaction fails. */
 export type ApplyStep = <Result>(
@@ -8,14 +8,34 @@ export type ApplyStep = <Result>(
   rollBack?: (result: Result) => Promise<void>,
 ) => Promise<Result>;
 
+export type TransactionResult<Value = void> =
+  | { isSaved: true; value: Value }
+  /** `isPartlySaved` means that a completed step could not be reversed. */
+  | { isSaved: false; reason: EditError; isPartlySaved?: true };
+
+type Rollback = () => Promise<void>;
+
+/** Resolves with whether every rollback succeeded. */
+async function applyRollbacks(rollbacks: Rollback[]): Promise<boolean> {
+  let isComplete = true;
+  for (const rollBack of rollbacks) {
+    const failureReason = await withTimeout(rollBack()).then(() => null, getHomeErrorReason);
+    // Each further request would also wait for the full timeout.
+    if (failureReason === 'timedOut') return false;
+    if (failureReason !== null) isComplete = false;
+  }
+  return isComplete;
+}
+
 /**
  * HomeKit has no transactions, so a failed step reverses the completed ones, last first. A step
- * that succeeds after its timeout is reversed at that point. Never rejects.
+ * that succeeds after its timeout goes to `handleLateStep`, which by default reverses it. Never rejects.
  */
 export async function runTransaction<Value>(
   applySteps: (applyStep: ApplyStep) => Promise<Value>,
-): Promise<EditResult<Value>> {
-  const rollbacks: (() => Promise<void>)[] = [];
+  handleLateStep = (rollBack: Rollback): Promise<void> => rollBack(),
+): Promise<TransactionResult<Value>> {
+  const rollbacks: Rollback[] = [];
 
   const applyStep: ApplyStep = async (request, rollBack) => {
     try {
@@ -23,7 +43,9 @@ export async function runTransaction<Value>(
       if (rollBack) rollbacks.unshift(() => rollBack(result));
       return result;
     } catch (error) {
-      request.then(rollBack).catch(() => undefined);
+      request
+        .then((result) => handleLateStep(async () => rollBack?.(result)))
+        .catch(() => undefined);
       throw error;
     }
   };
@@ -31,11 +53,7 @@ export async function runTransaction<Value>(
   try {
     return { isSaved: true, value: await applySteps(applyStep) };
   } catch (error) {
-    for (const rollBack of rollbacks) {
-      const failureReason = await withTimeout(rollBack()).then(() => null, getHomeErrorReason);
-      // Each further request would also wait for the full timeout.
-      if (failureReason === 'timedOut') break;
-    }
-    return { isSaved: false, reason: getHomeErrorReason(error) };
+    const failure = { isSaved: false, reason: getHomeErrorReason(error) } as const;
+    return (await applyRollbacks(rollbacks)) ? failure : { ...failure, isPartlySaved: true };
   }
 }

@@ -10,6 +10,8 @@ import {
 } from '@/domain/scene/sceneTargets';
 import { isReadable } from '@/domain/value/permissions';
 import type { ValueSource } from '@/domain/value/ValueSource';
+import type { WriteOutcome } from '@/domain/write/types';
+import { RESPONSE_TIMEOUT_MS } from '@/store/async/withTimeout';
 import type { CoreStores } from '@/store/createCoreStores';
 
 const POLL_INTERVAL_MS = 500;
@@ -20,13 +22,10 @@ const SETTLING_PERIOD_MS = 1_500;
 export interface RunProgress {
   deadline: number;
   /** Null until the platform answers, which one dead accessory can delay past the deadline. */
-  answer: { time: number; isSuccess: boolean } | null;
+  answer: { time: number; outcome: WriteOutcome } | null;
   /** The accessories that reported a fault before the run, which the run can still clear. */
   faultyAccessoryIds: ReadonlySet<string>;
 }
-
-/** `travelling` is a lock that has accepted its target, and whose bolt has not arrived. */
-type Reading = SceneOutcomeStatus | 'travelling';
 
 function getReadCharacteristics(target: SceneTarget): Characteristic[] {
   const { current, obstruction } =
@@ -43,23 +42,31 @@ function canReportFault(target: SceneTarget): boolean {
   );
 }
 
-function evaluateTarget(target: SceneTarget, values: ValueSource, run: RunProgress): Reading {
-  if (!isReadable(target.characteristic)) return run.answer?.isSuccess ? 'reached' : 'notReached';
+/** A blind counts once it accepts its target, but the home's security depends on these arriving. */
+function requiresArrival({ control }: SceneTarget): boolean {
+  return control?.kind === 'lock' || control?.kind === 'garageDoor';
+}
+
+function evaluateTarget(
+  target: SceneTarget,
+  values: ValueSource,
+  run: RunProgress,
+): SceneOutcomeStatus {
+  if (!isReadable(target.characteristic)) {
+    return run.answer?.outcome.status === 'succeeded' ? 'reached' : 'notReached';
+  }
   const fault = getMechanicalFault(target, values);
   if (fault) return fault;
   if (!isTargetAccepted(target, values)) return 'notReached';
-  // A blind can travel for longer than the timeout, so only a lock must also arrive.
-  return target.control?.kind === 'lock' && !isTargetHeld(target, values)
-    ? 'travelling'
-    : 'reached';
+  return requiresArrival(target) && !isTargetHeld(target, values) ? 'moving' : 'reached';
 }
 
 async function readAccessory(
   { reader, values }: CoreStores,
   targets: SceneTarget[],
   run: RunProgress,
-): Promise<Reading> {
-  const timeoutMs = run.deadline - Date.now();
+): Promise<SceneOutcomeStatus> {
+  const timeoutMs = Math.min(run.deadline - Date.now(), RESPONSE_TIMEOUT_MS);
   const results = await Promise.all(
     targets
       .flatMap(getReadCharacteristics)
@@ -83,7 +90,7 @@ export async function verifyAccessory(
   const startTime = Date.now();
   const hasSettledSince = (time: number): boolean => Date.now() - time >= SETTLING_PERIOD_MS;
 
-  function isFinal(reading: Reading): boolean {
+  function isFinal(reading: SceneOutcomeStatus): boolean {
     switch (reading) {
       case 'reached':
         return !targets.some(canReportFault) || hasSettledSince(startTime);
@@ -94,12 +101,12 @@ export async function verifyAccessory(
       case 'jammed':
       case 'obstructed':
         return !run.faultyAccessoryIds.has(accessoryId);
-      case 'travelling':
+      case 'moving':
         return false;
     }
   }
 
-  let reading: Reading;
+  let reading: SceneOutcomeStatus;
   let readDurationMs = 0;
   do {
     const readStartTime = Date.now();
@@ -110,5 +117,7 @@ export async function verifyAccessory(
     if (isFinal(reading) || !hasTimeLeft) break;
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
   } while (Date.now() < run.deadline);
-  return reading === 'travelling' ? 'notReached' : reading;
+  // Only a garage door normally travels for longer than the timeout.
+  const hasGarageDoor = targets.some(({ control }) => control?.kind === 'garageDoor');
+  return reading === 'moving' && !hasGarageDoor ? 'notReached' : reading;
 }

@@ -6,6 +6,7 @@ import { convertTargetToWrite, resolveSceneTargets } from '@/domain/scene/sceneT
 import { useUndoToast } from '@/features/undo';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useStores } from '@/store/contexts';
+import { useToast } from '@/ui/Toast';
 
 import { formatReportTitle } from './formatReport';
 
@@ -13,6 +14,7 @@ import { formatReportTitle } from './formatReport';
 export function useSceneRunner(): (scene: Scene) => Promise<void> {
   const { t } = useTranslation();
   const { home, scenes } = useStores();
+  const showToast = useToast();
   const { prepareUndo } = useUndoToast();
   const { playSuccess, playError } = useHaptics();
 
@@ -20,6 +22,9 @@ export function useSceneRunner(): (scene: Scene) => Promise<void> {
     const targets = resolveSceneTargets(home.getIndex(), scene.actions);
     const offerUndo = prepareUndo(targets.map(convertTargetToWrite));
     const result = await scenes.runScene(scene.id);
+    if (result.status === 'interrupted') {
+      showToast({ message: t('scenes.result.interrupted', { name: scene.name }) });
+    }
     if (result.status !== 'completed') return;
 
     if (isReportSuccessful(result.report)) {

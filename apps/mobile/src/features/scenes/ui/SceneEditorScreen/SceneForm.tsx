@@ -6,20 +6,17 @@ import type { Home, Scene } from '@/domain/home/types';
 import { areActionsEqual } from '@/domain/scene/sceneActions';
 import { suggestSceneIcon } from '@/domain/scene/sceneIcons';
 import { formatEditError } from '@/features/controls';
-import { ProNotice, TargetListEditor } from '@/features/targets';
+import { ProNotice, TargetListEditor, useDraftSave } from '@/features/targets';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useStores } from '@/store/contexts';
 import type { EditError } from '@/store/home/createHomeEditStore';
-import { getReportableError } from '@/store/scenes/authorizeActions';
 import type { SceneDraft } from '@/store/scenes/createSceneEditor';
 import { Button } from '@/ui/Button';
-import { useDiscardPrompt } from '@/ui/DiscardPrompt';
 import { NoticeBanner } from '@/ui/NoticeBanner';
 import { FormScreen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { TextField } from '@/ui/TextField';
-import { useToast } from '@/ui/Toast';
 
 import { SceneAppearanceRows } from './SceneAppearanceRows';
 
@@ -52,24 +49,12 @@ export function SceneForm({
 }: SceneFormProps): ReactElement {
   const { t } = useTranslation();
   const { scenes } = useStores();
-  const showToast = useToast();
   const goBack = useGoBack();
   const { isWide } = useWindowLayout();
   const [initialFields] = useState(createInitialFields);
   const [fields, setFields] = useState(initialFields);
-  const [isSaving, setIsSaving] = useState(false);
-  const [error, setError] = useState<EditError | null>(null);
-  const { discardPrompt, leaveWithoutPrompt } = useDiscardPrompt(
-    !areFieldsEqual(fields, initialFields),
-  );
   const { name, folder, icon, actions } = fields;
   const actionSet = { actions, unsupportedActionCount: scene?.unsupportedActionCount ?? 0 };
-  const nameError = error && NAME_ERRORS.includes(error) ? formatEditError(error, t) : null;
-
-  function updateFields(changes: Partial<SceneFields>): void {
-    setError(null);
-    setFields((previous) => ({ ...previous, ...changes }));
-  }
 
   function showSavedScene(sceneId: string): void {
     if (scene) goBack();
@@ -77,22 +62,26 @@ export function SceneForm({
     else router.dismissTo('/scenes');
   }
 
-  async function saveScene(): Promise<void> {
-    setIsSaving(true);
-    const sceneId = scene?.id ?? null;
-    const result = await scenes.saveScene({
-      homeId: home.id,
-      sceneId,
-      name,
-      folder,
-      icon,
-      actions,
-    });
-    setIsSaving(false);
-    setError(getReportableError(result));
-    if (!result.isSaved) return;
-    showToast({ message: t('scenes.editor.saved', { name: name.trim() }), tone: 'success' });
-    leaveWithoutPrompt(() => showSavedScene(result.value));
+  const { discardPrompt, isSaving, error, clearError, saveDraft } = useDraftSave({
+    hasChanges: !areFieldsEqual(fields, initialFields),
+    successMessage: t('scenes.editor.saved', { name: name.trim() }),
+    sendDraft: () =>
+      scenes.saveScene({
+        homeId: home.id,
+        sceneId: scene?.id ?? null,
+        name,
+        folder,
+        icon,
+        actions,
+      }),
+    formatError: (reason) => formatEditError(reason, t),
+    closeEditor: showSavedScene,
+  });
+  const isNameError = error !== null && NAME_ERRORS.includes(error.reason);
+
+  function updateFields(changes: Partial<SceneFields>): void {
+    clearError();
+    setFields((previous) => ({ ...previous, ...changes }));
   }
 
   return (
@@ -103,7 +92,7 @@ export function SceneForm({
         <TextField
           label={t('common.name')}
           value={name}
-          error={nameError}
+          error={isNameError ? error.message : null}
           placeholder={t('scenes.editor.namePlaceholder')}
           autoCapitalize="sentences"
           enterKeyHint="done"
@@ -112,13 +101,11 @@ export function SceneForm({
       }
       footer={
         <>
-          {error && !nameError && (
-            <NoticeBanner tone="danger" message={formatEditError(error, t)} />
-          )}
+          {error && !isNameError && <NoticeBanner tone="danger" message={error.message} />}
           <Button
             label={t('scenes.editor.save')}
             isBusy={isSaving}
-            onPress={() => void saveScene()}
+            onPress={() => void saveDraft()}
           />
         </>
       }

@@ -10,23 +10,24 @@ import { RowGroup } from '@/ui/RowGroup';
 
 const STATUS_TONES: Record<SceneOutcomeStatus, Tone> = {
   reached: 'success',
+  moving: 'cool',
   notReached: 'danger',
   noResponse: 'neutral',
   jammed: 'danger',
   obstructed: 'danger',
 };
 
-/** The failures, then one row that expands into the accessories that are done. */
+/** The accessories that are not done, then one row that expands into those that are. */
 export function SceneOutcomeList({ outcomes }: { outcomes: SceneOutcome[] }): ReactElement {
   const { t } = useTranslation();
   const index = useHomeIndex();
   const [isExpanded, setIsExpanded] = useState(false);
-  const failures = outcomes.filter(({ status }) => status !== 'reached');
+  const unfinished = outcomes.filter(({ status }) => status !== 'reached');
   const successes = outcomes.filter(({ status }) => status === 'reached');
 
   return (
     <RowGroup>
-      {(isExpanded ? [...failures, ...successes] : failures).map(({ accessoryId, status }) => {
+      {(isExpanded ? [...unfinished, ...successes] : unfinished).map(({ accessoryId, status }) => {
         const [control] = index.controlsByAccessoryId.get(accessoryId) ?? [];
         const icon = control ? getControlIcon(control) : 'devices';
         return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { getFailedOutcomes } from '@/domain/scene/sceneReport';
+import { isFailedOutcome } from '@/domain/scene/sceneReport';
 import { useStores } from '@/store/contexts';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
@@ -15,7 +15,7 @@ export function SceneResultSheet(): ReactElement {
   const { t } = useTranslation();
   const { scenes } = useStores();
   const { report, isRetrying } = useStore(scenes.reportState);
-  const failedCount = report ? getFailedOutcomes(report).length : 0;
+  const failedCount = report?.outcomes.filter(isFailedOutcome).length ?? 0;
   const sentences = [
     failedCount > 0 && t('scenes.result.failures', { count: failedCount }),
     report?.hasUnverifiedFailure && t('scenes.result.unverified'),
