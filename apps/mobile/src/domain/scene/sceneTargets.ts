@@ -96,12 +96,15 @@ export function getMechanicalFault(
   return readBoolean(values, characteristics.obstruction) ? 'obstructed' : null;
 }
 
+function isVerifiable(target: SceneTarget): boolean {
+  return target.stateCharacteristicId !== null;
+}
+
 /** The last known value of an accessory that is not responding does not count. */
 export function isSceneActive(
   targets: SceneTarget[],
   values: ValueSource & { isResponding(accessoryId: string): boolean },
 ): boolean {
-  const isVerifiable = (target: SceneTarget): boolean => target.stateCharacteristicId !== null;
   return (
     targets.some(isVerifiable) &&
     targets.every(

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getEffectiveActions } from '@/domain/automation/automationRules';
 import { TargetList } from '@/features/targets';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/store/useCurrentMinute';
 import { useHomeIndex } from '@/store/hooks';
 import { IconButton } from '@/ui/IconButton';
 import { NoticeBanner } from '@/ui/NoticeBanner';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schedule } from '@/domain/home/types';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/store/useCurrentMinute';
 import { useDependencies } from '@/store/contexts';
 import { useAppTheme } from '@/theme';
 import { AppText } from '@/ui/AppText';

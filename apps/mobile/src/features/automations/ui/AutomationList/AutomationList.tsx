@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 
 import { getHubProblem, sortAutomations } from '@/domain/automation/automationRules';
 import type { Home } from '@/domain/home/types';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/store/useCurrentMinute';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme';

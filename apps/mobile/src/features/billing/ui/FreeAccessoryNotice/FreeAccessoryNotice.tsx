@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDaysUntilFreeChange } from '@/domain/entitlement/entitlement';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/store/useCurrentMinute';
 import { useStores } from '@/store/contexts';
 import { useRecordValue } from '@/store/hooks';
 import { NoticeBanner } from '@/ui/NoticeBanner';

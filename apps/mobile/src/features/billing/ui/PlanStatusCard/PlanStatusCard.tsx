@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Entitlement } from '@/domain/entitlement/entitlement';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/store/useCurrentMinute';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';

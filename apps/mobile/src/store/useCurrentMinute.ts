@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useDependencies } from '@/store/contexts';
+import { useDependencies } from './contexts';
 
 const MINUTE_MS = 60_000;
 
