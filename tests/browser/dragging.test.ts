@@ -43,6 +43,22 @@ test('a favourite dragged to the top stays there after a reload', async () => {
   expect(firstTileId).toBe('tile-thermostat.thermostat');
 });
 
+test('a favourite follows a drag that starts fast', async () => {
+  const page = await openApp();
+  await page.getByRole('button', { name: 'Edit favourites' }).click();
+  const handles = page.getByRole('button', { name: /^Reorder / });
+  await handles.nth(2).hover();
+  const { x, y } = await handles.first().boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + 24, y - 30, { steps: 5 });
+  await page.waitForTimeout(PRESS_DURATION_MS);
+  await page.mouse.up();
+
+  const movedHandle = handles.first().and(page.getByLabel('Reorder Thermostat'));
+  await expect(movedHandle.waitFor()).resolves.toBeUndefined();
+});
+
 test('a drag from a slider that ends over a tile writes only the brightness', async () => {
   const page = await openApp({ path: '/rooms/living-room' });
 

@@ -9,8 +9,12 @@ import { TabBarHeightContext } from './TabBarHeightContext';
 const MAX_READING_WIDTH = 720;
 const MAX_FULL_WIDTH = 1200;
 
+interface ColumnStyle extends ViewStyle {
+  paddingRight: number;
+}
+
 /** Returns the centered, padded column that a screen's header, content and footer share. */
-export function useScreenColumnStyle(isFullWidth = false): ViewStyle {
+export function useScreenColumnStyle(isFullWidth = false): ColumnStyle {
   const insets = useSafeAreaInsets();
 
   return {
@@ -29,7 +33,7 @@ export function useScreenBottomInset(): number {
 }
 
 /** Returns the `contentContainerStyle` of a scroll view inside a `ScreenFrame`. */
-export function useScreenContentStyle(isFullWidth = false): ViewStyle {
+export function useScreenContentStyle(isFullWidth = false): ColumnStyle {
   const columnStyle = useScreenColumnStyle(isFullWidth);
   const bottomInset = useScreenBottomInset();
 

@@ -1,0 +1,2 @@
+export { ReorderList } from './ReorderList';
+export { ReorderRow } from './ReorderRow';
