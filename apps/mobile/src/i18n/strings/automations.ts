@@ -72,7 +72,7 @@ export const automations = {
   deletion: {
     action: 'Delete automation',
     title: 'Delete this automation?',
-    message: '{{label}} will be removed for everyone in this home.',
+    message: '“{{label}}” will be removed for everyone in this home.',
     done: 'Automation deleted',
   },
   editor: {

@@ -1,33 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { convertRowsToPlacements, createOrderRows } from '@/domain/scene/sceneOrder';
-import { useHaptics } from '@/hooks/useHaptics';
 import { useStores } from '@/store/contexts';
 import { useSelectedHome } from '@/store/hooks';
 import { useVisibleScenes } from '@/store/scenes/hooks';
 import { AppText } from '@/ui/AppText';
-import { ScreenFrame, useScreenContentStyle } from '@/ui/Screen';
+import { ReorderList, ReorderRow } from '@/ui/ReorderList';
+import { ScreenFrame } from '@/ui/Screen';
 
-import { DraggableSceneRow } from './DraggableSceneRow';
 import { FolderHeading } from './FolderHeading';
 import { FolderMenu } from './FolderMenu';
-import { styles } from './SceneArrangeScreen.styles';
 import { SceneOrderMenu } from './SceneOrderMenu';
-
-/** The pan gesture must yield to scrolling while idle, and follow at once when a row is lifted. */
-const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
-const DROP_ANIMATION = { damping: 40, stiffness: 400, mass: 0.4, overshootClamping: true };
 
 export function SceneArrangeScreen(): ReactElement {
   const { t } = useTranslation();
-  const contentStyle = useScreenContentStyle();
-  const { playImpact } = useHaptics();
   const { arrangeScenes } = useStores().scenes;
   const homeId = useSelectedHome()?.id ?? '';
   const scenes = useVisibleScenes(homeId);
-  const [isDragging, setIsDragging] = useState(false);
   const [sceneMenu, setSceneMenu] = useState({ sceneId: '', isOpen: false });
   const [folderMenu, setFolderMenu] = useState({ folder: '', isOpen: false });
   const menuScene = scenes.find(({ id }) => id === sceneMenu.sceneId);
@@ -42,13 +32,9 @@ export function SceneArrangeScreen(): ReactElement {
         </AppText>
       }
     >
-      <DraggableFlatList
+      <ReorderList
         data={createOrderRows(scenes)}
         keyExtractor={(row) => (row.type === 'scene' ? row.scene.id : `folder/${row.folder ?? ''}`)}
-        activationDistance={isDragging ? ACTIVATION_DISTANCES.dragging : ACTIVATION_DISTANCES.idle}
-        animationConfig={DROP_ANIMATION}
-        containerStyle={styles.list}
-        contentContainerStyle={contentStyle}
         ListFooterComponent={
           scenes.every(({ folder }) => folder !== null) ? (
             <AppText variant="caption" tone="secondary">
@@ -56,14 +42,7 @@ export function SceneArrangeScreen(): ReactElement {
             </AppText>
           ) : null
         }
-        onDragBegin={() => {
-          setIsDragging(true);
-          playImpact();
-        }}
-        onDragEnd={({ data: rows }) => {
-          setIsDragging(false);
-          void arrangeScenes(homeId, convertRowsToPlacements(rows));
-        }}
+        onDragEnd={({ data: rows }) => void arrangeScenes(homeId, convertRowsToPlacements(rows))}
         renderItem={({ item: row, drag, isActive }) =>
           row.type === 'folder' ? (
             <FolderHeading
@@ -71,11 +50,15 @@ export function SceneArrangeScreen(): ReactElement {
               onOpenMenu={(folder) => setFolderMenu({ folder, isOpen: true })}
             />
           ) : (
-            <DraggableSceneRow
-              scene={row.scene}
+            <ReorderRow
+              title={row.scene.name}
+              icon={row.scene.icon}
+              iconTone="accent"
               isDragging={isActive}
               onDragStart={drag}
-              onOpenMenu={() => setSceneMenu({ sceneId: row.scene.id, isOpen: true })}
+              onPress={() => setSceneMenu({ sceneId: row.scene.id, isOpen: true })}
+              // The row's menu makes the same moves for assistive technology.
+              handleProps={{ 'aria-hidden': true, testID: `drag-${row.scene.id}` }}
             />
           )
         }
