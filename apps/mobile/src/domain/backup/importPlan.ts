@@ -64,6 +64,8 @@ export interface ImportPlan {
   entries: ImportEntries;
   /** The current ids of the backup's favorites, in the backup's order. */
   favoriteServiceIds: string[];
+  /** The backup's renames that HomeKit already has, with current references. */
+  appliedRenames: Rename[];
   /** The current ids of the backup's scenes that exist, by their ids in the backup. */
   sceneIdsByBackupId: ReadonlyMap<string, string>;
 }

@@ -53,6 +53,15 @@ function planRename(
     : { name, status: 'pending', change: { kind, id: object.id, newName: name } };
 }
 
+function findAppliedRenames(resolver: BackupResolver, renames: Rename[]): Rename[] {
+  return renames.flatMap((rename) => {
+    const id = resolver.resolveId(rename.reference) ?? '';
+    const reference = createReference(resolver.index, rename.reference.kind, id);
+    const isApplied = planRename(resolver, rename).status === 'unchanged';
+    return reference && isApplied ? [{ ...rename, reference }] : [];
+  });
+}
+
 /** A code whose accessory is unknown is restored too, and keeps that accessory's last name. */
 function planSetupCode(
   resolver: BackupResolver,
@@ -112,6 +121,7 @@ export function planImport(
 
   return {
     sceneIdsByBackupId,
+    appliedRenames: findAppliedRenames(resolver, renames),
     favoriteServiceIds: backup.favorites.flatMap(
       ({ reference }) => resolver.resolveId(reference) ?? [],
     ),

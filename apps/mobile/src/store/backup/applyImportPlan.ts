@@ -39,6 +39,12 @@ async function restoreFavorites({ stores, plan, outcomes }: ImportContext): Prom
 }
 
 async function restoreNames({ stores, plan, outcomes }: ImportContext): Promise<void> {
+  // HomeKit syncs a new name but not the old one, which this device's own backups need.
+  await stores.homeEdits.renames.update((localRenames) => {
+    const localIds = new Set(localRenames.map(({ reference }) => reference.id));
+    const newRenames = plan.appliedRenames.filter(({ reference }) => !localIds.has(reference.id));
+    return [...localRenames, ...newRenames];
+  });
   for (const change of getPendingChanges(plan.entries.renames)) {
     const result = await stores.homeEdits.renameObject(change.kind, change.id, change.newName);
     outcomes.set(change, result.isSaved ? null : result.reason);

@@ -221,6 +221,15 @@ describe('renames', () => {
     expect(accessoriesById.get(app.mapId('lamp'))?.name).toBe('Floor lamp');
   });
 
+  it('reach the next backup of a device whose home already has the new names', async () => {
+    const app = await startNewDevice(({ homeGateway }) =>
+      homeGateway.updateAccessory('lamp', { name: 'Floor lamp' }),
+    );
+    await importText(app, text);
+    const { renames } = JSON.parse(await exportText(app));
+    expect(renames[app.mapId('lamp')]).toMatchObject({ oldName: 'Lamp', newName: 'Floor lamp' });
+  });
+
   it('do not hide a favorite that still has its old names', async () => {
     const app = await startNewDevice();
     app.fakes.homeGateway.failCall('anyEdit', { isPersistent: true });
