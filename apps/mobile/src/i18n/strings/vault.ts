@@ -49,7 +49,7 @@ export const vault = {
       'Enter the digits when you pair. This code was typed, so its QR code holds only the digits.',
     copy: 'Copy code',
     copyAndPair: 'Copy code and pair',
-    copied: 'Code copied. You can paste it for {{minutes}} minutes.',
+    copied: 'Code copied for {{minutes}} minutes',
     copyFailed: 'The code could not be copied.',
     linkedAccessory: 'Linked accessory · {{room}}',
     missingAccessory: 'Not found in your home · Last in {{room}}',
