@@ -5,6 +5,7 @@ import {
   getToggleWrite,
 } from '@/domain/control/controlRules';
 import type { Control, ControlState } from '@/domain/control/types';
+import type { Entitlement } from '@/domain/entitlement/entitlement';
 import type { HomeIndex } from '@/domain/home/HomeIndex';
 import type { Scene, SceneAction } from '@/domain/home/types';
 import { getEnumValues } from '@/domain/value/valueRange';
@@ -28,6 +29,11 @@ interface ActionDifference {
 
 export function isSceneEmpty({ actions, unsupportedActionCount }: ActionSet): boolean {
   return actions.length + unsupportedActionCount === 0;
+}
+
+/** An action that the app cannot inspect could touch any accessory, so it needs the Pro tier. */
+export function hasBlockedUnsupportedAction(actionSet: ActionSet, { tier }: Entitlement): boolean {
+  return actionSet.unsupportedActionCount > 0 && tier !== 'pro';
 }
 
 /** Null when no control uses the characteristic, in which case the editor cannot show it. */

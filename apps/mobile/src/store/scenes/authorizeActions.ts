@@ -1,5 +1,5 @@
 import { getAccessoryIds } from '@/domain/home/HomeIndex';
-import type { ActionSet } from '@/domain/scene/sceneActions';
+import { hasBlockedUnsupportedAction, type ActionSet } from '@/domain/scene/sceneActions';
 import { convertActionsToWrites } from '@/domain/write/outcomes';
 import type {
   ConfirmationSubject,
@@ -19,17 +19,16 @@ export function getReportableError(result: AuthorizedEditResult<unknown>): EditE
   return result.reason;
 }
 
-/** An action that the app cannot inspect could touch any accessory, so it needs the Pro tier. */
 export async function authorizeActions(
   { control, entitlement }: CoreStores,
-  { actions, unsupportedActionCount }: ActionSet,
+  actionSet: ActionSet,
   subject: ConfirmationSubject,
 ): Promise<WriteAuthorization> {
-  if (unsupportedActionCount > 0 && entitlement.record.getValue().tier !== 'pro') {
+  if (hasBlockedUnsupportedAction(actionSet, entitlement.record.getValue())) {
     control.showPaywall();
     return { status: 'blocked' };
   }
-  return control.authorizeWrites(convertActionsToWrites(actions), subject);
+  return control.authorizeWrites(convertActionsToWrites(actionSet.actions), subject);
 }
 
 /** Calls `applyEdit` only if an automation is allowed to perform `actionSet`. */

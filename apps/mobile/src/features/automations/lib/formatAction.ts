@@ -2,7 +2,11 @@ import { getAutomationScenes, getEffectiveActions } from '@/domain/automation/au
 import { getToggleWrite } from '@/domain/control/controlRules';
 import { getAccessoryIds, type HomeIndex } from '@/domain/home/HomeIndex';
 import type { Automation } from '@/domain/home/types';
-import { groupActionsByControl, type ControlActions } from '@/domain/scene/sceneActions';
+import {
+  groupActionsByControl,
+  isSceneEmpty,
+  type ControlActions,
+} from '@/domain/scene/sceneActions';
 import { formatControlName, formatTargets, type FormatContext } from '@/features/controls';
 
 function hasToggleAction({ control, actions }: ControlActions, isActive: boolean): boolean {
@@ -40,12 +44,13 @@ export function formatAction(
     return t('automations.actions.scene', { name: scenes.map(({ name }) => name).join(', ') });
   }
 
-  const { actions, unsupportedActionCount } = getEffectiveActions(index, automation);
-  const targets = groupActionsByControl(index, actions);
+  const actionSet = getEffectiveActions(index, automation);
+  const targets = groupActionsByControl(index, actionSet.actions);
   const [firstTarget] = targets;
   if (!firstTarget) {
-    const hasActions = actions.length + unsupportedActionCount > 0;
-    return t(hasActions ? 'automations.actions.unsupported' : 'automations.actions.none');
+    return t(
+      isSceneEmpty(actionSet) ? 'automations.actions.none' : 'automations.actions.unsupported',
+    );
   }
   if (targets.length === 1) {
     return t('automations.actions.control', {
@@ -53,6 +58,6 @@ export function formatAction(
       targets: formatTargets(firstTarget.control, firstTarget.actions, context),
     });
   }
-  const count = getAccessoryIds(index, actions).length;
+  const count = getAccessoryIds(index, actionSet.actions).length;
   return formatSharedAction(targets, context) ?? t('automations.actions.accessories', { count });
 }

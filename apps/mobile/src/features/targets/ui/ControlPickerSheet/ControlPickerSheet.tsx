@@ -9,7 +9,7 @@ import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 
 import { RoomControlList } from './RoomControlList';
-import { RoomList } from './RoomList';
+import { PickerRoomList } from './PickerRoomList';
 
 interface ControlPickerSheetProps {
   isOpen: boolean;
@@ -59,7 +59,7 @@ export function ControlPickerSheet({
   return (
     <>
       <Sheet {...sheetProps} isOpen={isOpen && !openRoom} title={t('scenes.targets.add')}>
-        <RoomList rooms={rooms} addedControls={addedControls} onSelect={setRoomId} />
+        <PickerRoomList rooms={rooms} addedControls={addedControls} onSelect={setRoomId} />
       </Sheet>
       <Sheet {...sheetProps} isOpen={isOpen && !!openRoom} title={openRoom?.name ?? ''}>
         {openRoom && (

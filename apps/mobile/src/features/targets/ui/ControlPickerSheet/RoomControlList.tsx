@@ -22,7 +22,7 @@ import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 
 import { styles } from './ControlPickerSheet.styles';
-import type { PickerRoom } from './RoomList';
+import type { PickerRoom } from './PickerRoomList';
 
 interface RoomControlListProps {
   room: PickerRoom;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAccessoryIds } from '@/domain/home/HomeIndex';
-import type { ActionSet } from '@/domain/scene/sceneActions';
+import { hasBlockedUnsupportedAction, type ActionSet } from '@/domain/scene/sceneActions';
 import { useStores } from '@/store/contexts';
 import { useGateDecision, useHomeIndex, useRecordValue } from '@/store/hooks';
 import { NoticeBanner } from '@/ui/NoticeBanner';
@@ -16,10 +16,9 @@ interface ProNoticeProps {
 /** Renders only if the free tier would answer `actionSet` with the paywall. */
 export function ProNotice({ actionSet, message }: ProNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const { tier } = useRecordValue(useStores().entitlement.record);
+  const entitlement = useRecordValue(useStores().entitlement.record);
   const decision = useGateDecision(getAccessoryIds(useHomeIndex(), actionSet.actions));
-  const hasUnknownTargets = tier !== 'pro' && actionSet.unsupportedActionCount > 0;
-  if (decision !== 'blocked' && !hasUnknownTargets) return null;
+  if (decision !== 'blocked' && !hasBlockedUnsupportedAction(actionSet, entitlement)) return null;
 
   return (
     <NoticeBanner
