@@ -9,7 +9,7 @@ export interface ReportPresenter {
   reportState: StoreApi<{ report: SceneReport | null; isRetrying: boolean }>;
   /** Resolves when the report is dismissed or replaced, with the result of any retry. */
   presentReport: (report: SceneReport) => Promise<SceneReport>;
-  /** Dismisses the report if the retry leaves no failure. */
+  /** Dismisses the report if the retry leaves no failure, and otherwise shows it, even if dismissed. */
   retryPresentedReport: () => Promise<void>;
   dismissReport: () => void;
 }
@@ -44,7 +44,8 @@ export function createReportPresenter({ retryFailures }: SceneRunner): ReportPre
       if (!report || isRetrying) return;
       reportState.setState({ isRetrying: true });
       const retriedReport = await retryFailures(report);
-      if (reportState.getState().report !== report) return;
+      const presentedReport = reportState.getState().report;
+      if (presentedReport !== null && presentedReport !== report) return;
       if (isReportSuccessful(retriedReport)) closeReport(retriedReport);
       else reportState.setState({ report: retriedReport, isRetrying: false });
     },

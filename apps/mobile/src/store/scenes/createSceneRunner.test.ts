@@ -235,6 +235,16 @@ describe('a retry', () => {
     expect(getStatuses(report)).toEqual({ lamp: 'reached', pendant: 'reached', lock: 'reached' });
   });
 
+  it('shows its failure after the report was dismissed', async () => {
+    await startWithScene({ [LAMP]: true });
+    gateway.setFault('lamp', { kind: 'hang' });
+    void stores.scenes.presentReport(await getRunReport());
+    void stores.scenes.retryPresentedReport();
+    stores.scenes.dismissReport();
+    await advanceTime(10_000);
+    expect(stores.scenes.reportState.getState().report).toMatchObject({ sceneId: 'night' });
+  });
+
   it('still lists a lock that jams again', async () => {
     const report = await runAndRetry('lock', { kind: 'jam' }, { kind: 'jam' });
     expect(getStatuses(report).lock).toBe('jammed');
