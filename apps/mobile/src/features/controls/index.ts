@@ -16,4 +16,4 @@ export { AccessoryRow } from './ui/AccessoryRow';
 export { ControlHero, ControlSettings, TargetEditor } from './ui/ControlPanel';
 export { ControlPrompts } from './ui/ControlPrompts';
 export { ControlTile } from './ui/ControlTile';
-export { OutcomeList } from './ui/OutcomeList';
+export { OutcomeList, OutcomeRow } from './ui/OutcomeList';

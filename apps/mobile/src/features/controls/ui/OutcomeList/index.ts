@@ -1,1 +1,2 @@
 export { OutcomeList } from './OutcomeList';
+export { OutcomeRow } from './OutcomeRow';
