@@ -53,6 +53,15 @@ describe('before a free accessory is chosen', () => {
     expect(fakes.homeGateway.getValue('pendant.lightbulb.on')).toBe(true);
   });
 
+  test("a scene's own toast does not hide which accessory became the free one", async () => {
+    await renderApp({ fixture: 'free-tier', url: '/scenes' });
+
+    await pressByTestId('scene-reading');
+    await advanceTime(1000);
+
+    expect(screen.getByText(/Reading lamp is now your free accessory/)).toBeOnTheScreen();
+  });
+
   test('a scene with one accessory takes the choice', async () => {
     const { relaunch } = await renderApp({ fixture: 'free-tier', url: '/scenes' });
 

@@ -7,25 +7,29 @@ import {
   type ReactNode,
 } from 'react';
 
+import { getNextToast, type ShownToast } from './getNextToast';
 import { Toast, type ToastContent } from './Toast';
 
 type ShowToast = (content: ToastContent) => void;
 
 interface ToastCommands {
   showToast: ShowToast;
+  dismissToast: () => void;
   /** Returns the function that releases the reservation. */
   reserveBottomEdge: () => () => void;
 }
 
 const ToastContext = createContext<ToastCommands | null>(null);
 
-/** Draws one toast at a time above `children`. A new toast replaces the current one. */
+/** Draws one toast at a time above `children`. */
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<{ key: number; content: ToastContent } | null>(null);
+  const [toast, setToast] = useState<ShownToast | null>(null);
   const [reservationCount, setReservationCount] = useState(0);
   const [commands] = useState(() => ({
-    showToast: (content: ToastContent) =>
-      setToast((current) => ({ key: (current?.key ?? 0) + 1, content })),
+    showToast: (content: ToastContent) => {
+      const nowMs = Date.now();
+      setToast((current) => getNextToast(current, content, nowMs));
+    },
     dismissToast: () => setToast(null),
     reserveBottomEdge: () => {
       setReservationCount((count) => count + 1);
@@ -39,7 +43,9 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
       {toast && (
         <Toast
           key={toast.key}
-          {...toast.content}
+          message={toast.message}
+          tone={toast.tone}
+          action={toast.action}
           isBottomEdgeReserved={reservationCount > 0}
           onDismiss={commands.dismissToast}
         />
@@ -58,6 +64,10 @@ function useToastCommands(): ToastCommands {
 
 export function useToast(): ShowToast {
   return useToastCommands().showToast;
+}
+
+export function useDismissToast(): () => void {
+  return useToastCommands().dismissToast;
 }
 
 /** Moves toasts to the top of the window while `isActive`, for a view with buttons at the bottom. */

@@ -1,1 +1,1 @@
-export { ToastHost, useReserveBottomEdge, useToast } from './ToastHost';
+export { ToastHost, useDismissToast, useReserveBottomEdge, useToast } from './ToastHost';

@@ -14,11 +14,12 @@ export function useNoticeToasts(): void {
   const notices = useStore(noticeStore.state, (state) => state.notices);
 
   useEffect(() => {
-    if (notices.length === 0) return;
-    // A toast replaces the previous one, so simultaneous notices share one.
-    const message = notices.map((notice) => formatNotice(notice, home.getIndex(), t)).join(' ');
-    const isFailure = notices.some(({ type }) => type !== 'freeAccessoryChosen');
-    showToast({ message, tone: isFailure ? 'danger' : 'neutral' });
-    notices.forEach(noticeStore.dismissNotice);
+    for (const notice of notices) {
+      showToast({
+        message: formatNotice(notice, home.getIndex(), t),
+        tone: notice.type === 'freeAccessoryChosen' ? undefined : 'danger',
+      });
+      noticeStore.dismissNotice(notice);
+    }
   }, [notices, noticeStore, home, showToast, t]);
 }
