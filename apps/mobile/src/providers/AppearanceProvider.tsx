@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -14,7 +13,7 @@ const FONTS = {
   [fontFamilies.regular]: fontAssets.regular,
   [fontFamilies.medium]: fontAssets.medium,
   [fontFamilies.semiBold]: fontAssets.semiBold,
-  ...MaterialCommunityIcons.font,
+  [fontFamilies.icons]: fontAssets.icons,
 };
 
 function createNavigationTheme(baseTheme: Theme, colors: Palette): Theme {

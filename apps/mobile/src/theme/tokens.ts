@@ -168,6 +168,7 @@ export const fontFamilies = {
   regular: 'Figtree-Regular',
   medium: 'Figtree-Medium',
   semiBold: 'Figtree-SemiBold',
+  icons: 'PorchlightIcons',
 } as const;
 
 /** At a larger scale, body text would outgrow a heading and break words on a phone. */

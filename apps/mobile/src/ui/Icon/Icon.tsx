@@ -1,9 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
 import { useAppTheme } from '@/theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import { IconSet, type IconName } from './IconSet';
 
 interface IconProps {
   name: IconName;
@@ -15,12 +14,5 @@ interface IconProps {
 export function Icon({ name, size = 22, color }: IconProps): ReactElement {
   const { colors } = useAppTheme();
 
-  return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={color ?? colors.textPrimary}
-    />
-  );
+  return <IconSet aria-hidden name={name} size={size} color={color ?? colors.textPrimary} />;
 }

@@ -1,1 +1,2 @@
-export { Icon, type IconName } from './Icon';
+export { Icon } from './Icon';
+export type { IconName } from './IconSet';
