@@ -53,7 +53,7 @@ async function startServer(): Promise<ExportServer> {
   return serveExport();
 }
 
-async function runScenario(
+async function saveScenarioImages(
   browser: Browser,
   baseUrl: string,
   scenario: Scenario,
@@ -86,7 +86,8 @@ async function runScreenshots(): Promise<void> {
   const server = await startServer();
   const browser = await launchChromium();
   try {
-    for (const scenario of scenarios) await runScenario(browser, server.baseUrl, scenario, devices);
+    for (const scenario of scenarios)
+      await saveScenarioImages(browser, server.baseUrl, scenario, devices);
   } finally {
     await browser.close();
     server.close();
