@@ -7,6 +7,7 @@ import { createDeviceAppLifecycle } from '@/platform/appLifecycle/createDeviceAp
 
 import { BrowserFileTransfer } from '../browser/BrowserFileTransfer';
 import { createIndexedDbSessionStorage } from '../browser/createIndexedDbSessionStorage';
+import { enableTouchDragging } from '../browser/enableTouchDragging';
 import { loadCanvasKit } from '../browser/loadCanvasKit';
 import { polyfillAccessibilityInfo } from '../browser/polyfillAccessibilityInfo';
 import { FakeTimePicker } from '../components/FakeTimePicker';
@@ -31,6 +32,7 @@ export interface DevApp {
 }
 
 async function startBrowserSession(): Promise<Session> {
+  enableTouchDragging();
   polyfillAccessibilityInfo();
   const [storage, requestedSource] = await Promise.all([
     createIndexedDbSessionStorage(),
