@@ -1,7 +1,9 @@
-import { buildLight } from '../../../../../dev/builders';
+import { LockState } from '@/domain/hap/enumValues';
+
+import { buildLight, buildLock } from '../../../../../dev/builders';
 import { startAppStores } from '../../../../../tests/support/startAppStores';
 
-const LIGHTS = [buildLight('A'), buildLight('B')];
+const ACCESSORIES = [buildLight('A'), buildLight('B'), buildLock('Lock')];
 
 let app, gateway;
 
@@ -9,11 +11,15 @@ const turnOnLights = (...ids) =>
   app.stores.control.writeCharacteristics(
     ids.map((id) => ({ characteristicId: `${id}.lightbulb.on`, value: true })),
   );
+const unlockDoor = () =>
+  app.stores.control.writeCharacteristics([
+    { characteristicId: 'lock.lockMechanism.lockTargetState', value: LockState.unsecured },
+  ]);
 const getEntitlement = () => app.stores.entitlement.record.getValue();
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  app = await startAppStores(LIGHTS, { plan: null });
+  app = await startAppStores(ACCESSORIES, { plan: null });
   gateway = app.fakes.homeGateway;
 });
 
@@ -93,4 +99,19 @@ it('refuses to change the choice within 7 days', async () => {
   await turnOnLights('a');
   app.stores.entitlement.chooseFreeAccessory('b');
   expect(getEntitlement().freeAccessory.id).toBe('a');
+});
+
+it('shows the paywall instead of a confirmation for a blocked lock', async () => {
+  await turnOnLights('a');
+  void unlockDoor();
+  expect(app.stores.control.state.getState().prompt).toEqual({ type: 'paywall' });
+});
+
+it('blocks a confirmed write if Pro ended while the confirmation was open', async () => {
+  await turnOnLights('a');
+  await app.stores.entitlement.purchase('lifetime');
+  const result = unlockDoor();
+  app.fakes.billing.refundPurchase();
+  app.stores.control.answerPrompt(true);
+  expect((await result).status).toBe('blocked');
 });

@@ -1,11 +1,13 @@
 import { buildLight } from '../../../../../dev/builders';
 import { startAppStores } from '../../../../../tests/support/startAppStores';
 
-let edits, home;
+let edits, home, gateway;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  ({ homeEdits: edits, home } = (await startAppStores([buildLight('Lamp')])).stores);
+  const { stores, fakes } = await startAppStores([buildLight('Lamp')]);
+  ({ homeEdits: edits, home } = stores);
+  gateway = fakes.homeGateway;
 });
 
 it('renames the accessory and the service of a lone control', async () => {
@@ -31,4 +33,11 @@ it.each([
   ['Room!', 'invalidName'],
 ])('refuses the room name "%s" as %s', async (name, reason) => {
   expect(await edits.renameObject('room', 'room', name)).toEqual({ isSaved: false, reason });
+});
+
+it('times a rename out after 10 seconds', async () => {
+  gateway.failCall('renameRoom', { reason: 'hang' });
+  const result = edits.renameObject('room', 'room', 'Study');
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(await result).toEqual({ isSaved: false, reason: 'timedOut' });
 });
