@@ -17,6 +17,14 @@ async function openPaywall(options: RenderAppOptions = {}): Promise<RenderedApp>
   return app;
 }
 
+test('clears a toast that would cover the purchase button', async () => {
+  await renderApp({ fixture: 'free-tier-chosen', url: '/scenes' });
+  await pressByRole('button', /^Reading,/);
+  await pressByRole('button', /^Night,/);
+
+  expect(screen.queryByText(/Reading is set/)).toBeNull();
+});
+
 describe('plans', () => {
   test('lists the three plans with the prices and periods of the store', async () => {
     await openPaywall();

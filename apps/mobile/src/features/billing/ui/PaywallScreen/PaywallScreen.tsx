@@ -11,7 +11,7 @@ import { useStores } from '@/store/contexts';
 import { useRecordValue } from '@/store/hooks';
 import { EmptyState } from '@/ui/EmptyState';
 import { ScrollScreen } from '@/ui/Screen';
-import { useToast } from '@/ui/Toast';
+import { useDismissToast, useToast } from '@/ui/Toast';
 
 import { PaywallIntroduction } from '../PaywallIntroduction';
 import { PlanPicker } from '../PlanPicker';
@@ -22,12 +22,16 @@ export function PaywallScreen(): ReactElement {
   const { isWide } = useWindowLayout();
   const { playSuccess } = useHaptics();
   const showToast = useToast();
+  const dismissToast = useDismissToast();
   const goBack = useGoBack();
   const isFocused = useIsFocused();
   const { plan } = useRecordValue(useStores().entitlement.record);
   // The offer depends on the plan at opening, so that it does not change while the screen closes.
   const [initialPlan] = useState(plan);
   const isSubscriber = initialPlan !== null;
+
+  // A toast from the previous screen would cover the purchase button.
+  useEffect(() => dismissToast(), [dismissToast]);
 
   // A purchase, a restore and a later approval all arrive as a change of plan.
   const shouldClose = isFocused && plan !== null && plan !== initialPlan;
