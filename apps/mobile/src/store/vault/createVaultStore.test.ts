@@ -33,6 +33,10 @@ describe('while locked', () => {
     expect(JSON.stringify(app.stores.vault.state.getState())).not.toContain('03145154');
   });
 
+  it('reveals no list of codes', () => {
+    expect(app.stores.vault.getRevealedCodes()).toBeNull();
+  });
+
   it('refuses an edit', async () => {
     expect(await app.stores.vault.updateCode(codeId, draft)).toBe('locked');
   });
