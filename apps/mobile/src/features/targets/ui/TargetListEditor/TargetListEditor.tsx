@@ -37,6 +37,12 @@ export function TargetListEditor({
 
   return (
     <>
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('scenes.targets.add')}
+        onPress={() => setIsPickerOpen(true)}
+      />
       <TargetList
         actionSet={actionSet}
         footer={t('scenes.targets.listHint')}
@@ -48,12 +54,6 @@ export function TargetListEditor({
           {t('scenes.targets.emptyHint')}
         </AppText>
       )}
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t('scenes.targets.add')}
-        onPress={() => setIsPickerOpen(true)}
-      />
       <ControlPickerSheet
         isOpen={isPickerOpen}
         home={home}
