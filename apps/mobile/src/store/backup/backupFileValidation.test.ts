@@ -34,6 +34,7 @@ it.each<[string, (text: string) => string]>([
   ['notBackup', () => '{"version":1,"name":"package"}'],
   ['notBackup', () => 'null'],
   ['newerVersion', (valid) => valid.replace('"version": 1', '"version": 2')],
+  ['invalidField', (valid) => valid.replace('"version": 1', '"version": 0')],
   ['invalidField', (valid) => valid.replace('"22:30"', '"25:30"')],
 ])('refuses a file as %s, and changes nothing', async (reason, damage) => {
   const stateBefore = serializeDevice(app);
