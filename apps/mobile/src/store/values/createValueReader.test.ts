@@ -58,6 +58,20 @@ it('subscribes to an accessory that missed its refresh once it answers a write',
   expect(stores.values.live.getValue('lamp.lightbulb.brightness')).toBe(60);
 });
 
+it('reads again when an overtaken read disagrees with an acknowledged write', async () => {
+  const { stores, fakes } = await startAppStores([buildLight('Lamp', { brightness: 10 })]);
+  const characteristicId = 'lamp.lightbulb.brightness';
+  fakes.homeGateway.disableNotifications();
+  fakes.homeGateway.faults.latencyMs = 100;
+  void stores.control.writeCharacteristics([{ characteristicId, value: 50 }]);
+  await jest.advanceTimersByTimeAsync(50);
+  void stores.reader.readCharacteristic(characteristicId);
+  await jest.advanceTimersByTimeAsync(60);
+  fakes.homeGateway.setValue(characteristicId, 80);
+  await jest.advanceTimersByTimeAsync(3_000);
+  expect(stores.values.live.getValue(characteristicId)).toBe(80);
+});
+
 describe('with one characteristic that cannot be reached', () => {
   async function startWithFailingBrightness() {
     const app = await startAppStores([buildLight('Lamp', { brightness: 10 })]);

@@ -48,13 +48,21 @@ export function createValueReader(
   const outdatedAccessoryIds = new Set<string>();
   let runningCount = 0;
 
-  async function requestValue(characteristicId: string, timeoutMs?: number): Promise<ReadResult> {
+  async function requestValue(
+    characteristicId: string,
+    timeoutMs?: number,
+    canRetry = true,
+  ): Promise<ReadResult> {
     const sequenceNumber = values.getSequenceNumber(characteristicId);
     try {
       const value = await withTimeout(homeGateway.readCharacteristic(characteristicId), timeoutMs);
       const isOvertaken = values.getSequenceNumber(characteristicId) > sequenceNumber;
       if (!isOvertaken) values.applyReport({ characteristicId, value, source: 'read' });
-      return { isRead: true, value: values.live.getConfirmedValue(characteristicId) };
+      const confirmedValue = values.live.getConfirmedValue(characteristicId);
+      // Either of two different values can be the later one, so one more read decides.
+      if (canRetry && !Object.is(value, confirmedValue))
+        void requestValue(characteristicId, timeoutMs, false);
+      return { isRead: true, value: confirmedValue };
     } catch (error) {
       return { isRead: false, reason: getHomeErrorReason(error) };
     }
