@@ -4,15 +4,10 @@ import { isWritable } from '@/domain/value/permissions';
 import { readNumber, type ValueSource } from '@/domain/value/ValueSource';
 
 import { CONTROL_DEFINITIONS } from './controlDefinitions';
-import type { AccessoryCategory, Control, ControlState, Role } from './types';
+import type { Control, ControlState, Role } from './types';
 
 export function getControlState(control: Control, values: ValueSource): ControlState {
   return CONTROL_DEFINITIONS[control.kind].getState(control, values);
-}
-
-/** `controls` are those of one accessory, as `resolveControls` returns them. */
-export function getAccessoryCategory([mainControl]: Control[]): AccessoryCategory {
-  return mainControl ? CONTROL_DEFINITIONS[mainControl.kind].category : 'other';
 }
 
 /** The normalized write of `value` to `role`, or null if the control does not accept it. */

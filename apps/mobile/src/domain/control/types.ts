@@ -21,7 +21,7 @@ export type ControlKind =
   | 'valve'
   | 'window';
 
-export type AccessoryCategory =
+type AccessoryCategory =
   'light' | 'switch' | 'outlet' | 'lock' | 'blind' | 'thermostat' | 'sensor' | 'other';
 
 /**
