@@ -1,7 +1,7 @@
 export { getControlIcon, getControlTone } from './lib/controlPresentations';
 export { useFormatContext, useTemperatureUnit, type FormatContext } from './lib/formatContext';
 export { formatControlKind, formatControlName } from './lib/formatControl';
-export { formatAccessoryName, formatEditError } from './lib/formatErrors';
+export { formatEditError } from './lib/formatErrors';
 export { formatKelvin, formatPercent, formatTemperature } from './lib/formatQuantities';
 export { formatTargets } from './lib/formatTargets';
 export { getRoomIcon } from './lib/nameIcons';

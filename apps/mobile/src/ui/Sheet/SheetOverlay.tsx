@@ -17,7 +17,7 @@ import { durationsMs, sizes, spacing } from '@/theme';
 import { useReserveBottomEdge } from '@/ui/Toast';
 
 import { useSheetStyles } from './Sheet.styles';
-import { SheetHeader } from './SheetHeader';
+import { SheetTitle } from './SheetTitle';
 import { useIsTopSheet } from './SheetHost';
 
 export interface SheetProps {
@@ -120,7 +120,7 @@ export function SheetOverlay({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
-            <SheetHeader
+            <SheetTitle
               title={title}
               subtitle={subtitle}
               isTopSheet={isTopSheet}

@@ -6,19 +6,19 @@ import { AppText } from '@/ui/AppText';
 
 import { useSheetStyles } from './Sheet.styles';
 
-interface SheetHeaderProps {
+interface SheetTitleProps {
   title: string;
   subtitle?: string;
   isTopSheet: boolean;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function SheetHeader({
+export function SheetTitle({
   title,
   subtitle,
   isTopSheet,
   onLayout,
-}: SheetHeaderProps): ReactElement {
+}: SheetTitleProps): ReactElement {
   const styles = useSheetStyles();
   const titleRef = useRef<Text>(null);
 
