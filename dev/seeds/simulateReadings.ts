@@ -95,7 +95,8 @@ export function simulateReadings(sensor: Sensor, dayCount: number, nowMs: number
     )
     .map((ageMs) => nowMs - ageMs);
 
-  if (isAlarmKind(sensor.kind)) return sampleTimes.map((timeMs) => ({ timeMs, value: 0 }));
+  const isAlarm = isAlarmKind(sensor.kind) || sensor.kind === 'carbonDioxide';
+  if (isAlarm) return sampleTimes.map((timeMs) => ({ timeMs, value: 0 }));
   return isBinaryKind(sensor.kind)
     ? simulateEvents(sampleTimes)
     : simulateContinuous(sensor, sampleTimes, nowMs);
