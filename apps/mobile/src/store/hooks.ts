@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -9,6 +9,7 @@ import type { Home } from '@/domain/home/types';
 import { useStores } from './contexts';
 import type { StoredRecord } from './persistence/createStoredRecord';
 import { getSelectedHome } from './preferences/createPreferenceStore';
+import { createCachedSelector } from './values/createCachedSelector';
 import type { LiveValues } from './values/createValueStore';
 
 export function useRecordValue<Value>(record: StoredRecord<Value>): Value {
@@ -27,14 +28,12 @@ export function useSelectedHome(): Home | null {
 
 /**
  * Renders again only when the result of `select` changes, compared one level deep. `select` runs
- * after every value event, so it must be cheap, and return primitives or a flat collection of them.
+ * after each event that concerns a value it read, and must return primitives or a flat collection.
  */
 export function useLiveValues<Selection>(select: (values: LiveValues) => Selection): Selection {
   const { values } = useStores();
-  return useStore(
-    values.state,
-    useShallow(() => select(values.live)),
-  );
+  const getSelection = useMemo(() => createCachedSelector(values, select), [values, select]);
+  return useStore(values.state, useShallow(getSelection));
 }
 
 export function useGateDecision(accessoryIds: string[]): GateDecision {

@@ -30,9 +30,15 @@ export interface ValueReport {
   source: 'read' | 'notification';
 }
 
+export interface ValueRevision {
+  /** Increases by one after each change of `live`, whose maps are updated in place. */
+  revision: number;
+  /** Set when this revision changed the value of one characteristic and nothing else. */
+  changedCharacteristicId: string | null;
+}
+
 export interface ValueStore {
-  /** `revision` increases after each change of `live`, whose maps are updated in place. */
-  state: StoreApi<{ revision: number }>;
+  state: StoreApi<ValueRevision>;
   live: LiveValues;
   subscribeToReports: (listener: (report: ValueReport) => void) => Unsubscribe;
   /** Reports the id of an accessory that answers again after a period of no response. */
@@ -54,7 +60,7 @@ export function createValueStore(
   { homeGateway }: StoreDependencies,
   home: HomeStructureStore,
 ): ValueStore {
-  const state = createStore(() => ({ revision: 0 }));
+  const state = createStore<ValueRevision>(() => ({ revision: 0, changedCharacteristicId: null }));
   const confirmedValues = new Map<string, CharacteristicValue>();
   const pendingValues = new Map<string, TargetValue>();
   const sequenceNumbers = new Map<string, number>();
@@ -63,7 +69,8 @@ export function createValueStore(
   const reports = createEmitter<ValueReport>();
   const recoveries = createEmitter<string>();
 
-  const publishChange = (): void => state.setState(({ revision }) => ({ revision: revision + 1 }));
+  const publishChange = (changedCharacteristicId: string | null = null): void =>
+    state.setState(({ revision }) => ({ revision: revision + 1, changedCharacteristicId }));
   const getConfirmedValue = (id: string): CharacteristicValue => confirmedValues.get(id) ?? null;
   const getValue = (id: string): CharacteristicValue =>
     pendingValues.get(id) ?? getConfirmedValue(id);
@@ -88,11 +95,13 @@ export function createValueStore(
     pendingValues.delete(characteristicId);
   }
 
-  function trackTravel({ characteristicId, source }: ValueReport): void {
+  /** Returns whether the report concerns a motor or a bolt. */
+  function trackTravel({ characteristicId, source }: ValueReport): boolean {
     const movedControl = findControl(characteristicId, 'current');
     if (movedControl) travel.recordProgress(movedControl);
     const redirectedControl = source === 'notification' && findControl(characteristicId, 'target');
     if (redirectedControl) travel.startTravel(redirectedControl);
+    return Boolean(movedControl ?? redirectedControl);
   }
 
   function applyReport(report: ValueReport): void {
@@ -109,8 +118,9 @@ export function createValueStore(
 
     confirmValue(characteristicId, value);
     if (hasSettled) releasePendingValue(characteristicId);
-    if (hasChanged) trackTravel(report);
-    if (hasChanged || hasRecovered || hasSettled) publishChange();
+    const affectsTravel = hasChanged && trackTravel(report);
+    if (affectsTravel || hasRecovered) publishChange();
+    else if (hasChanged || hasSettled) publishChange(characteristicId);
     if (hasRecovered) recoveries.emit(location.accessoryId);
     reports.emit(report);
   }
@@ -163,11 +173,11 @@ export function createValueStore(
     acknowledgeWrite(characteristicId, value, isLatest) {
       const hasChanged = value !== getConfirmedValue(characteristicId);
       confirmValue(characteristicId, value);
-      if (hasChanged) publishChange();
+      if (hasChanged) publishChange(characteristicId);
       if (!isLatest) return;
       settlingTimers.start(characteristicId, SETTLING_PERIOD_MS, () => {
         releasePendingValue(characteristicId);
-        publishChange();
+        publishChange(characteristicId);
       });
     },
     dropPendingValue(characteristicId) {

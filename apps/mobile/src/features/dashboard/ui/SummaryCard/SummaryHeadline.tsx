@@ -21,13 +21,15 @@ function SummarySentence({ home }: { home: Home }): ReactElement {
   const lights = getLights(controls);
   const locks = controls.filter(({ kind }) => kind === 'lock');
   const garageDoors = controls.filter(({ kind }) => kind === 'garageDoor');
-  const summary = useLiveValues((values) => ({
+  const litLightCount = useLiveValues((values) => getLitLights(lights, values).length);
+  const doorSummary = useLiveValues((values) => summarizeDoors(locks, garageDoors, values));
+  const summary = {
     accessoryCount: home.accessories.length,
     lightCount: lights.length,
-    litLightCount: getLitLights(lights, values).length,
+    litLightCount,
     lockCount: locks.length,
-    ...summarizeDoors(locks, garageDoors, values),
-  }));
+    ...doorSummary,
+  };
 
   return <AppText variant="heading">{formatHomeSummary(summary, t)}</AppText>;
 }
