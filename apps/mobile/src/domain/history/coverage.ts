@@ -1,7 +1,7 @@
 import { GAP_THRESHOLD_MS, SAMPLING_INTERVAL_MS } from './durations';
 import type { Reading, TimeSpan } from './types';
 
-export function isGapBetween(earlier: Reading, later: Reading): boolean {
+function isGapBetween(earlier: Reading, later: Reading): boolean {
   return later.timeMs - earlier.timeMs > GAP_THRESHOLD_MS;
 }
 

@@ -1,10 +1,4 @@
-import {
-  getHoldEndMs,
-  getRecordedSpans,
-  getTotalDurationMs,
-  isGapBetween,
-  isWithinSpan,
-} from './coverage';
+import { getHoldEndMs, getRecordedSpans, getTotalDurationMs } from './coverage';
 import { findExtremes } from './findExtremes';
 import type { Reading, TimeSpan } from './types';
 
@@ -45,53 +39,54 @@ function computeStatistics(readings: Reading[], span: TimeSpan): LineStatistics 
   return { min, max, average: weightedSum / totalWeight };
 }
 
-/** Splits non-empty `readings` between each two neighbors for which `isBoundary` is true. */
-function splitReadings(
-  readings: Reading[],
-  isBoundary: (earlier: Reading, later: Reading) => boolean,
-): Reading[][] {
-  const startIndexes: number[] = [];
-  readings.forEach((reading, index) => {
-    const previousReading = index > 0 && readings[index - 1];
-    if (!previousReading || isBoundary(previousReading, reading)) startIndexes.push(index);
-  });
-  return startIndexes.map((startIndex, index) =>
-    readings.slice(startIndex, startIndexes[index + 1]),
-  );
+/** The index of the first of the sorted `readings` at or after `timeMs`, by binary search. */
+function findIndexAtTime(readings: Reading[], timeMs: number): number {
+  let low = 0;
+  let high = readings.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((readings[middle]?.timeMs ?? timeMs) < timeMs) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The non-empty runs of `readings` from each of the ascending `startTimesMs` to the next. */
+function splitAtTimes(readings: Reading[], startTimesMs: number[]): Reading[][] {
+  const startIndexes = startTimesMs.map((timeMs) => findIndexAtTime(readings, timeMs));
+  return startIndexes
+    .map((startIndex, index) => readings.slice(startIndex, startIndexes[index + 1]))
+    .filter((run) => run.length > 0);
 }
 
 /** Keeps the lowest and the highest reading of each of `MAX_LINE_POINTS / 2` equal intervals. */
 function downsampleReadings(readings: Reading[], span: TimeSpan): Reading[] {
   if (readings.length <= MAX_LINE_POINTS) return readings;
-  const intervalMs = (span.endMs - span.startMs + 1) / (MAX_LINE_POINTS / 2);
-  const getIntervalIndex = ({ timeMs }: Reading): number =>
-    Math.floor((timeMs - span.startMs) / intervalMs);
-  return splitReadings(
-    readings,
-    (earlier, later) => getIntervalIndex(earlier) !== getIntervalIndex(later),
-  ).flatMap(findExtremes);
-}
-
-/** Finds the gaps before downsampling, which moves the remaining readings further apart. */
-function buildSegments(readings: Reading[], span: TimeSpan): Reading[][] {
-  const segmentStartTimes = splitReadings(readings, isGapBetween).map(
-    ([first]) => first?.timeMs ?? 0,
+  const intervalCount = MAX_LINE_POINTS / 2;
+  const intervalMs = (span.endMs - span.startMs + 1) / intervalCount;
+  const startTimesMs = Array.from(
+    { length: intervalCount },
+    (_, index) => span.startMs + index * intervalMs,
   );
-  return splitReadings(downsampleReadings(readings, span), (earlier, later) =>
-    segmentStartTimes.some((timeMs) => timeMs > earlier.timeMs && timeMs <= later.timeMs),
-  );
+  return splitAtTimes(readings, startTimesMs).flatMap(findExtremes);
 }
 
 /** Null when no reading is within `span`. `readings` are sorted, and can precede `span`. */
 export function buildLineHistory(readings: Reading[], span: TimeSpan): LineHistory | null {
-  const visibleReadings = readings.filter(({ timeMs }) => isWithinSpan(timeMs, span));
+  const visibleReadings = readings.slice(
+    findIndexAtTime(readings, span.startMs),
+    findIndexAtTime(readings, span.endMs + 1),
+  );
   if (visibleReadings.length === 0) return null;
+  // The gaps are found before downsampling, which moves the remaining readings further apart.
+  const recordedSpans = getRecordedSpans(readings, span);
+  const segmentStartTimesMs = recordedSpans.map(({ startMs }) => startMs);
   return {
     type: 'line',
     span,
     readingCount: visibleReadings.length,
-    recordedMs: getTotalDurationMs(getRecordedSpans(readings, span)),
-    segments: buildSegments(visibleReadings, span),
+    recordedMs: getTotalDurationMs(recordedSpans),
+    segments: splitAtTimes(downsampleReadings(visibleReadings, span), segmentStartTimesMs),
     statistics: computeStatistics(visibleReadings, span),
   };
 }

@@ -83,9 +83,17 @@ export function compactReadings(readings: Reading[]): Reading[] {
   });
 }
 
-/** Sorts by time, since the device clock can move backward. Equal times keep their order. */
+/**
+ * Sorts by time, since the device clock can move backward. Equal times keep their order.
+ * `storedReadings` are sorted.
+ */
 export function mergeReadings(storedReadings: Reading[], newReadings: Reading[]): Reading[] {
-  return [...storedReadings, ...newReadings].sort((first, second) => first.timeMs - second.timeMs);
+  const compareTimes = (first: Reading, second: Reading): number => first.timeMs - second.timeMs;
+  const sortedNewReadings = [...newReadings].sort(compareTimes);
+  const readings = storedReadings.concat(sortedNewReadings);
+  const lastStoredTimeMs = storedReadings[storedReadings.length - 1]?.timeMs ?? -Infinity;
+  const isSorted = lastStoredTimeMs <= (sortedNewReadings[0]?.timeMs ?? Infinity);
+  return isSorted ? readings : readings.sort(compareTimes);
 }
 
 /** The contents of a partition after an append: at most `MAX_PARTITION_READINGS` readings. */
