@@ -52,6 +52,6 @@ run_in_toolchain swift format lint --strict --parallel "${swift_files[@]}"
 while IFS= read -r manifest; do
   package_directory=$(dirname "$manifest")
   echo "Testing $package_directory"
-  run_in_toolchain swift test --package-path "$package_directory" \
+  run_in_toolchain swift test --disable-swift-testing --package-path "$package_directory" \
     --scratch-path "$build_directory/$package_directory" </dev/null
 done < <(list_files '*Package.swift')
