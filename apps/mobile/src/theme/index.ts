@@ -14,3 +14,4 @@ export {
   type Palette,
   type Tone,
 } from './tokens';
+export { getCardSurfaceStyle } from './getCardSurfaceStyle';

@@ -1,11 +1,8 @@
-import { createStylesHook, radius, spacing } from '@/theme';
+import { createStylesHook, getCardSurfaceStyle, spacing } from '@/theme';
 
 export const useCardStyles = createStylesHook(({ colors }) => ({
   card: {
-    backgroundColor: colors.surface,
-    borderColor: colors.divider,
-    borderRadius: radius.card,
-    borderWidth: 1,
+    ...getCardSurfaceStyle(colors),
   },
   padded: { gap: spacing.md, padding: spacing.lg },
 }));

@@ -1,12 +1,9 @@
-import { createStylesHook, opacity, radius, spacing } from '@/theme';
+import { createStylesHook, getCardSurfaceStyle, opacity, spacing } from '@/theme';
 
 export const useListRowStyles = createStylesHook(({ colors }) => ({
   row: { alignItems: 'center', flexDirection: 'row' },
   card: {
-    backgroundColor: colors.surface,
-    borderColor: colors.divider,
-    borderRadius: radius.card,
-    borderWidth: 1,
+    ...getCardSurfaceStyle(colors),
   },
   selectedCard: { backgroundColor: colors.accent.tint, borderColor: colors.accent.border },
   main: {

@@ -1,14 +1,11 @@
-import { createStylesHook, radius, sizes, spacing } from '@/theme';
+import { createStylesHook, getCardSurfaceStyle, radius, sizes, spacing } from '@/theme';
 
 const PADDING = 14;
 const DOT_SIZE = 7;
 
 export const useControlTileStyles = createStylesHook(({ colors }) => ({
   tile: {
-    backgroundColor: colors.surface,
-    borderColor: colors.divider,
-    borderRadius: radius.card,
-    borderWidth: 1,
+    ...getCardSurfaceStyle(colors),
     flex: 1,
     paddingBottom: sizes.touchTarget,
   },

@@ -1,14 +1,11 @@
-import { createStylesHook, opacity, radius, sizes, spacing } from '@/theme';
+import { createStylesHook, getCardSurfaceStyle, opacity, radius, sizes, spacing } from '@/theme';
 
 const PADDING = 14;
 const PROGRESS_HEIGHT = 3;
 
 export const useSceneTileStyles = createStylesHook(({ colors }) => ({
   tile: {
-    backgroundColor: colors.surface,
-    borderColor: colors.divider,
-    borderRadius: radius.card,
-    borderWidth: 1,
+    ...getCardSurfaceStyle(colors),
     flex: 1,
     overflow: 'hidden',
   },
