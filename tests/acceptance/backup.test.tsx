@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { RenderedApp } from '../support/renderApp';
-import { pressButton, renderVault } from '../support/vaultHelpers';
+import { pressButton } from '../support/screenActions';
+import { renderVault } from '../support/vaultHelpers';
 
 async function renderWithBackup(): Promise<RenderedApp & { text: string }> {
   const app = await renderVault([], { url: '/settings', favoriteServiceIds: ['lamp.lightbulb'] });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, readStoredCodes, renderVault } from '../support/vaultHelpers';
+import { pressButton } from '../support/screenActions';
+import { fillField, readStoredCodes, renderVault } from '../support/vaultHelpers';
 
 async function typeCode(input: string): Promise<void> {
   await pressButton('Type a code');

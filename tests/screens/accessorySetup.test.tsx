@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildHome, buildLight } from '../../dev/builders';
-import { advanceTime, renderApp } from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 async function openAddMenu({ isAdministrator = true, pairingOutcome = null } = {}) {
   const homes = [buildHome({ rooms: { Hall: [buildLight('Lamp')] }, isAdministrator })];

@@ -1,13 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSetupCode } from '../../dev/builders/buildSetupCode';
-import {
-  fillField,
-  pressButton,
-  readStoredCodes,
-  renderVault,
-  scanText,
-} from '../support/vaultHelpers';
+import { pressButton } from '../support/screenActions';
+import { fillField, readStoredCodes, renderVault, scanText } from '../support/vaultHelpers';
 
 const MATTER_PAYLOAD = 'MT:Y.K9042C00KA0648G00';
 const SCAN_URL = '/vault/new?accessoryId=lamp';

@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildHome, buildLight, buildScene } from '../../dev/builders';
 import { buildSetupCode } from '../../dev/builders/buildSetupCode';
 import type { AppFakes } from '../support/renderApp';
-import { pressButton, renderVault } from '../support/vaultHelpers';
+import { pressButton } from '../support/screenActions';
+import { renderVault } from '../support/vaultHelpers';
 
 async function renderSettings(): Promise<AppFakes> {
   const home = buildHome({

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { Accessory, Characteristic } from '@/domain/home/types';
 
 import { buildHome, buildLight } from '../../dev/builders';
 import { advanceTime, renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -41,11 +42,6 @@ async function renderDiagnostics(accessory: Accessory, options: RenderAppOptions
   });
   await advanceTime(100);
   return app;
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 async function copyReport(accessory: Accessory): Promise<string | undefined> {

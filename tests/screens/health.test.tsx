@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { LockState } from '@/domain/hap/enumValues';
 
 import { buildBridge, buildHome, buildLight, buildLock, buildSensor } from '../../dev/builders';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 const renderHealth = (accessories, options = {}) =>
   renderApp({ homes: [buildHome({ rooms: { Hall: accessories } })], url: '/health', ...options });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 const buildJammedLock = () => buildLock('Door', { lockCurrentState: LockState.jammed });
 

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildSetupCode } from '../../dev/builders/buildSetupCode';
 import { advanceTime } from '../support/renderApp';
-import { fillField, pressButton, readStoredCodes, renderVault } from '../support/vaultHelpers';
+import { pressButton } from '../support/screenActions';
+import { fillField, readStoredCodes, renderVault } from '../support/vaultHelpers';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

@@ -11,6 +11,10 @@ export async function pressByRole(role: string, name: string | RegExp): Promise<
   await advanceTime(TRANSITION_MS);
 }
 
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name);
+}
+
 /** The service ids of the tiles on screen, in reading order. */
 export function getTileServiceIds(): string[] {
   return screen

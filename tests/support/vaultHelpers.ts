@@ -5,7 +5,6 @@ import { createSetupCodeRepository } from '@/store/vault/createSetupCodeReposito
 
 import { buildHome, buildLight } from '../../dev/builders';
 import { renderApp, type AppFakes, type RenderAppOptions, type RenderedApp } from './renderApp';
-import { pressByRole } from './screenActions';
 
 /** Renders the app on a home with one light, "Lamp", and `codes` in the vault. */
 export function renderVault(
@@ -27,10 +26,6 @@ export function renderVault(
 
 export async function readStoredCodes({ secureStorage }: AppFakes): Promise<SetupCode[]> {
   return (await createSetupCodeRepository(secureStorage).loadCodes()).codes;
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return pressByRole('button', name);
 }
 
 export function fillField(label: string, text: string): void {
